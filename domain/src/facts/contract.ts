@@ -1,0 +1,3 @@
+export const FACT_ERROR_CODES = [] as const;
+
+export type FactCallables = object;

@@ -1,0 +1,3 @@
+export const FRIEND_ERROR_CODES = [] as const;
+
+export type FriendCallables = object;

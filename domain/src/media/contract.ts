@@ -1,0 +1,3 @@
+export const MEDIA_ERROR_CODES = [] as const;
+
+export type MediaCallables = object;

@@ -1,0 +1,3 @@
+export const MODERATION_ERROR_CODES = [] as const;
+
+export type ModerationCallables = object;

@@ -1,0 +1,3 @@
+export const NOTIFICATION_ERROR_CODES = [] as const;
+
+export type NotificationCallables = object;

@@ -1,0 +1,3 @@
+export const OWNER_ERROR_CODES = [] as const;
+
+export type OwnerCallables = object;

@@ -1,0 +1,3 @@
+export const REVIEW_ERROR_CODES = [] as const;
+
+export type ReviewCallables = object;

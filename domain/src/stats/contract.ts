@@ -1,0 +1,3 @@
+export const PROFILE_ERROR_CODES = [] as const;
+
+export type ProfileCallables = object;

@@ -1,0 +1,3 @@
+export const VISIT_ERROR_CODES = [] as const;
+
+export type VisitCallables = object;
