@@ -1,0 +1,5 @@
+import type { ContextFactory } from '../services/context';
+
+export function createFriendHandlers(_createContext: ContextFactory): object {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ContextFactory } from '../services/context';
+
+export function createProfileHandlers(_createContext: ContextFactory): object {
+  return {};
+}

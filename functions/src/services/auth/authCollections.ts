@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import type { DocumentReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import { getCollection, type Collection } from '../../integrations/firestore';
+
+/** The document `emailAccounts/{hashEmail(email)}`. Firebase Authentication never receives the address. */
+export interface EmailAccount {
+  email: string;
+  userId: string;
+}
+
+/** The document `signInCodes/{hashEmail(email)}`. */
+export interface SignInCode {
+  codeHash: string;
+  createdAtMs: number;
+  failedAttemptCount: number;
+  isUsed: boolean;
+  /** TTL field. TTL deletion can lag a day, so `verifySignInCode` checks it too. */
+  expiresAt: Timestamp;
+}
+
+/** Reserves a handle. */
+export interface HandleReservation {
+  handle: string;
+  userId: string;
+}
+
+export function hashEmail(email: string): string {
+  return createHash('sha256').update(email).digest('hex');
+}
+
+export function getEmailAccountCollection(db: Firestore): Collection<EmailAccount> {
+  return getCollection(db, 'emailAccounts');
+}
+
+export function getSignInCodeCollection(db: Firestore): Collection<SignInCode> {
+  return getCollection(db, 'signInCodes');
+}
+
+/** The id has a prefix because Firestore reserves ids such as `__name__`, which is a valid handle. */
+export function getHandleReference(db: Firestore, handle: string): DocumentReference<HandleReservation> {
+  return getCollection<HandleReservation>(db, 'handles').doc(`@${handle}`);
+}
