@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { RADII, SPACING, useTheme } from '../../theme';
+import { TextButton, type Action } from '../controls/TextButton';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TONE_COLORS, type Tone } from './tones';
+
+interface BannerProps {
+  icon: LucideIcon;
+  title?: string;
+  message: string;
+  tone?: Tone;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({ icon, title, message, tone = 'neutral', action, style }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { background, foreground } = TONE_COLORS[tone];
+
+  return (
+    <Row gap="md" aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <Icon icon={icon} color={foreground} />
+      <Column isFlexible>
+        {title ? <AppText variant="label">{title}</AppText> : null}
+        <AppText variant="caption" color={tone === 'danger' ? 'danger' : 'textSecondary'}>
+          {message}
+        </AppText>
+      </Column>
+      {action && <TextButton {...action} style={styles.action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: RADII.field, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  action: { maxWidth: '40%', marginVertical: -SPACING.md },
+});

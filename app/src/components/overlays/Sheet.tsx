@@ -1,0 +1,155 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebounce } from 'use-debounce';
+import { createStylesHook, DURATIONS_MS, RADII, SPACING } from '../../theme';
+import { AppText } from '../display/AppText';
+import { Row } from '../layout/Row';
+import { useBackHandler } from './useBackHandler';
+
+const ANIMATION = { duration: DURATIONS_MS.panel };
+
+export const IsInsideSheetContext = createContext(false);
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called for a backdrop press, Android's back button and a downward drag. */
+  onClose: () => void;
+  title: string;
+  /** Shown at the end of the title row. */
+  headerAction?: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+  /** Pass `false` when the content has its own drag gesture, or when `onClose` may keep the sheet open. */
+  isDraggable?: boolean;
+  children?: ReactNode;
+}
+
+/** Renders above the navigator, so its content cannot read contexts that a screen provides. */
+export function Sheet(props: SheetProps): ReactNode {
+  const [wasRecentlyOpen] = useDebounce(props.isOpen, DURATIONS_MS.panel);
+  if (!props.isOpen && !wasRecentlyOpen) return null;
+
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}
+
+function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  headerAction,
+  footer,
+  isDraggable = true,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const animatedIndex = useSharedValue(-1);
+  const backdropOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  useBackHandler(isOpen, onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, backdropOpacity]}>
+        <Pressable role="button" aria-label={t('common.actions.close')} onPress={onClose} style={styles.backdrop} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={title}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION}
+        topInset={insets.top + SPACING.lg}
+        enablePanDownToClose={isDraggable}
+        enableContentPanningGesture={isDraggable}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={isOpen ? onClose : undefined}
+      >
+        <IsInsideSheetContext value>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {/* The sheet is as tall as its scroll content, which therefore reserves the footer's height. */}
+            <View style={[styles.content, { paddingBottom: footerHeight + SPACING.sm }]}>
+              <Row gap="md" justify="space-between">
+                <AppText role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                {headerAction}
+              </Row>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <View
+            style={[styles.footer, { marginTop: -footerHeight, paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </IsInsideSheetContext>
+      </BottomSheet>
+    </View>
+  );
+}
+
+// The library's own background and handle announce themselves to screen readers in English.
+function SheetBackground(): ReactNode {
+  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  closing: { pointerEvents: 'none' },
+  backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+  background: {
+    backgroundColor: colors.background,
+    borderRadius: RADII.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  title: { fontSize: 24, lineHeight: 34 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,25 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+import { i18n } from '../../i18n/i18n';
+import { translateError } from '../../i18n/translateError';
+import type { Action } from '../controls/TextButton';
+
+export interface Toast {
+  message: string;
+  action?: Action;
+}
+
+export const useToastStore = create<{ toast: Toast | null }>()(() => ({ toast: null }));
+
+export function showToast(message: string, action?: Action): void {
+  useToastStore.setState({ toast: { message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(translateError(i18n.t, error));
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}

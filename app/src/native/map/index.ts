@@ -1,0 +1,5 @@
+import type { MapServices } from '../../services/map';
+
+export function createNativeMapServices(): MapServices {
+  return {};
+}

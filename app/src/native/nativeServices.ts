@@ -1,0 +1,20 @@
+import type { AppServices } from '../services/appServices';
+import { createNativeAccountServices } from './account';
+import { nativeLocation } from './location';
+import { createNativeMapServices } from './map';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createNativePhotoServices } from './photos';
+import { createNativePushServices } from './push';
+import { nativeSystem } from './system';
+
+export function createNativeServices(): Omit<AppServices, 'backend' | 'reportError'> {
+  return {
+    location: nativeLocation,
+    system: nativeSystem,
+    DateTimePicker: NativeDateTimePicker,
+    ...createNativeMapServices(),
+    ...createNativePhotoServices(),
+    ...createNativePushServices(),
+    ...createNativeAccountServices(),
+  };
+}

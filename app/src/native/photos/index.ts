@@ -1,0 +1,5 @@
+import type { PhotoServices } from '../../services/photos';
+
+export function createNativePhotoServices(): PhotoServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushServices } from '../../services/push';
+
+export function createNativePushServices(): PushServices {
+  return {};
+}

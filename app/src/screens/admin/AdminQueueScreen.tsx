@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function AdminQueueScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { Coordinates } from '@drehpunkt/domain';
+import type { Unsubscribe } from './backend';
+
+/** `blocked`: the system shows no further prompt, so only its settings can grant the permission. */
+export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface LocationService {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Rejects when location services are turned off on the device. */
+  watchPosition(listener: (position: Coordinates) => void): Promise<Unsubscribe>;
+}

@@ -1,0 +1,21 @@
+import { useLocationTracking } from '../catalog/locationStore';
+import { useCatalogSync } from '../catalog/useCatalogSync';
+import { useClockUpdates } from '../catalog/useNow';
+import { useSyncedVisitResults } from '../screens/visit/useSyncedVisitResults';
+import { usePushRegistration } from '../session/usePushRegistration';
+import { useSessionSync } from '../session/useSessionSync';
+import { useWatchlistSync } from '../session/useWatchlistSync';
+import { useVisitQueueSync } from '../sync/useVisitQueueSync';
+
+/** Runs the app-wide subscriptions in a leaf component, so that their state changes re-render no screen. */
+export function BackgroundTasks(): null {
+  useClockUpdates();
+  useSessionSync();
+  useLocationTracking();
+  useCatalogSync();
+  useVisitQueueSync();
+  useSyncedVisitResults();
+  useWatchlistSync();
+  usePushRegistration();
+  return null;
+}

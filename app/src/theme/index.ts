@@ -1,0 +1,3 @@
+export * from './ThemeProvider';
+export * from './tokens';
+export type { TextVariant } from './typography';

@@ -1,0 +1,62 @@
+import { AppError } from '@drehpunkt/domain';
+import { createUserFixture } from '@drehpunkt/domain/test/fixtures';
+import { screen } from '@testing-library/react-native';
+import { getCurrentUser } from '../../../src/session/sessionStore';
+import { advanceTimers, renderApp } from '../../support/renderApp';
+
+const EMAIL = 'deniz@example.org';
+
+function renderCodeScreen(callables) {
+  return renderApp({ route: 'SignInCode', params: { email: EMAIL }, callables });
+}
+
+it('requests a code for the normalized address', async () => {
+  const { user } = await renderApp({ route: 'SignInEmail', callables: { requestSignInCode: () => null } });
+
+  await user.paste(screen.getByLabelText('E-mail address'), ' Deniz@Example.org ');
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+
+  expect(await screen.findByText(/We sent a code to deniz@example\.org/)).toBeVisible();
+});
+
+it.each(['123 456', '١٢٣٤٥٦'])('submits the pasted code %s as 123456', async (pastedCode) => {
+  const verifySignInCode = jest.fn(() => new Promise(() => {}));
+  const { user } = await renderCodeScreen({ verifySignInCode });
+
+  await user.paste(screen.getByLabelText('Six-digit code'), pastedCode);
+
+  expect(verifySignInCode).toHaveBeenCalledWith({ email: EMAIL, code: '123456' });
+});
+
+it.each([
+  ['code-incorrect', /isn’t right/],
+  ['code-expired', /has expired/],
+  ['code-already-used', /already used/],
+  ['code-attempt-limit', /5 wrong attempts/],
+  ['offline', /You're offline/],
+])('explains the error %s', async (code, expected) => {
+  const { user } = await renderCodeScreen({ verifySignInCode: () => Promise.reject(new AppError(code, code)) });
+
+  await user.paste(screen.getByLabelText('Six-digit code'), '123456');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expected);
+});
+
+it('offers a new code after one minute', async () => {
+  await renderCodeScreen({});
+
+  await advanceTimers(60_000);
+
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeVisible();
+});
+
+it('starts the session once the account is created', async () => {
+  const { user } = await renderApp({ route: 'CreateAccount', callables: { createAccount: createUserFixture } });
+
+  await user.paste(screen.getByLabelText('Handle'), '@Deniz_44');
+  await user.paste(screen.getByLabelText('Display name'), 'Deniz');
+  await user.press(screen.getByRole('button', { name: 'Accept and create account' }));
+  await advanceTimers();
+
+  expect(getCurrentUser()).toMatchObject({ handle: 'deniz_44', displayName: 'Deniz' });
+});
