@@ -1,0 +1,5 @@
+import type { AccountServices } from '@drehpunkt/app/src/services/account';
+
+export function createPreviewAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapServices } from '@drehpunkt/app/src/services/map';
+
+export function createPreviewMapServices(): MapServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoServices } from '@drehpunkt/app/src/services/photos';
+
+export function createPreviewPhotoServices(): PhotoServices {
+  return {};
+}

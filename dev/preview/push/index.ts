@@ -1,0 +1,5 @@
+import type { PushServices } from '@drehpunkt/app/src/services/push';
+
+export function createPreviewPushServices(): PushServices {
+  return {};
+}

@@ -1,0 +1,4 @@
+import type { Shop } from '@drehpunkt/domain';
+import type { ServiceContext } from '@drehpunkt/functions/src/services/context';
+
+export async function seedFriends(_context: ServiceContext, _featuredShops?: Shop[]): Promise<void> {}

@@ -1,0 +1,72 @@
+import type { Coordinates, Language } from '@drehpunkt/domain';
+import { expect, test as baseTest, type Page } from '@playwright/test';
+
+export { expect };
+
+/** Kottbusser Tor; the featured demo shops lie around it. */
+export const BERLIN_POSITION: Coordinates = { lat: 52.499, lng: 13.418 };
+
+const IGNORED_CONSOLE_MESSAGES = [
+  // Printed only by the web builds of React Navigation and @gorhom/bottom-sheet.
+  /props\.pointerEvents is deprecated/,
+  /could not find scrollable ref/,
+  // The browser and Firestore log refused and offline requests, which tests cause on purpose.
+  /Failed to load resource/,
+  /@firebase\/firestore.*(transport errored|Could not reach)/s,
+];
+
+export interface AppOptions {
+  /** Signs this user in without a code. */
+  userId?: string;
+  /** Overrides the account's language. A guest defaults to English. */
+  language?: Language;
+  colorScheme?: 'light' | 'dark';
+  /** Grants the location permission. */
+  position?: Coordinates;
+  /** A deep link path, such as `/shops/ID` or `/watchlist`. */
+  path?: string;
+  /** A stack screen to open above the Profile tab, for routes without a deep link. */
+  route?: { name: string; params?: object };
+  isFreshInstall?: boolean;
+}
+
+/** Fails a test whose page throws or logs an error or a warning. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const messages: string[] = [];
+    page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) messages.push(message.text().slice(0, 1000));
+    });
+    await runTest(page);
+    expect(messages.filter((text) => !IGNORED_CONSOLE_MESSAGES.some((pattern) => pattern.test(text)))).toEqual([]);
+  },
+});
+
+/** Launches the app once per page. A later `page.reload()` is a restart with the stored state. */
+export async function openApp(page: Page, options: AppOptions = {}) {
+  const { userId, language = 'en', colorScheme = 'light', position, path = '/', route, isFreshInstall } = options;
+  const settings = { language, onboardingStep: isFreshInstall ? 'language' : 'complete' };
+  const navigationState = route && { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Profile' }] } }, route] };
+  const storage = {
+    ...(isFreshInstall && !options.language ? {} : { settings: JSON.stringify({ version: 1, state: settings }) }),
+    'preview.direction': language === 'ar' ? 'rtl' : 'ltr',
+    'preview.launchOptions': JSON.stringify({ userId, language: options.language, navigationState }),
+  };
+  await page.addInitScript((entries) => {
+    if (location.hostname === 'localhost' && localStorage.length === 0) Object.assign(localStorage, entries);
+  }, storage);
+
+  if (position) {
+    await page.context().grantPermissions(['geolocation']);
+    await page.context().setGeolocation({ latitude: position.lat, longitude: position.lng });
+  }
+  await page.emulateMedia({ colorScheme });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
+  // Metro's sockets stay unconnected, so that a file saved during a test does not reload the app.
+  await page.routeWebSocket(/\/(hot|message)/, () => {});
+
+  await page.goto(path);
+  await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible({ timeout: 90_000 });
+}
