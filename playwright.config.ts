@@ -14,7 +14,7 @@ export default defineConfig({
   outputDir: '.local/playwright',
   globalSetup: './e2e/support/globalSetup.ts',
   reporter: 'list',
-  workers: '50%',
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   projects: [

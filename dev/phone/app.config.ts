@@ -1,0 +1,13 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
+import { createExpoConfig } from '../../app/config/expoConfig';
+
+export default createExpoConfig({
+  name: 'Drehpunkt Dev',
+  applicationId: 'example.drehpunkt.dev',
+  buildNumber: 1,
+  assetDirectory: '../../app/assets',
+  iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+  androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+  googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+});
