@@ -1,1 +1,1 @@
-export {};
+export type { District, Town } from './town';
