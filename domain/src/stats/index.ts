@@ -1,2 +1,4 @@
 export * from './contract';
 export * from './profile';
+export * from './recentActivity';
+export * from './userStats';

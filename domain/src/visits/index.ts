@@ -1,2 +1,4 @@
 export * from './contract';
+export * from './schemas';
 export * from './visit';
+export * from './visitPriceReport';

@@ -16,4 +16,6 @@ export interface Visit extends Municipality {
   visitedAtMs: number;
   createdAtMs: number;
   hidden: boolean;
+  /** The moderator's reason, shown to the author; `null` unless `hidden`. */
+  hiddenReason: string | null;
 }

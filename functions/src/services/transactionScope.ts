@@ -1,0 +1,23 @@
+import type { NotificationEvent } from '@drehpunkt/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ServiceContext } from './context';
+
+/** One attempt of a transaction. */
+export interface TransactionScope extends ServiceContext {
+  transaction: Transaction;
+  /** Enqueued only if this attempt commits. */
+  pendingEvents: NotificationEvent[];
+}
+
+/** Runs a transaction and then enqueues the notification events of the attempt that committed. */
+export async function runInTransaction<Result>(
+  context: ServiceContext,
+  runAttempt: (scope: TransactionScope) => Promise<Result>,
+): Promise<Result> {
+  const { result, events } = await context.db.runTransaction(async (transaction) => {
+    const scope: TransactionScope = { ...context, transaction, pendingEvents: [] };
+    return { result: await runAttempt(scope), events: scope.pendingEvents };
+  });
+  await Promise.all(events.map((event) => context.notificationQueue.enqueue(event)));
+  return result;
+}
