@@ -2,7 +2,7 @@
 import 'tsx/cjs';
 import { createExpoConfig } from '../../app/config/expoConfig';
 
-export default createExpoConfig({
+const sharedConfig = createExpoConfig({
   name: 'Drehpunkt Dev',
   applicationId: 'example.drehpunkt.dev',
   buildNumber: 1,
@@ -11,3 +11,10 @@ export default createExpoConfig({
   androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
   googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 });
+
+export default {
+  ...sharedConfig,
+  extra: {
+    operator: { name: 'Demo operator', address: 'Demo data, not a real address', email: 'operator@demo.example' },
+  },
+};

@@ -43,6 +43,7 @@ export function createVisitFixture(overrides: Partial<Visit> = {}): Visit {
     visitedAtMs: NOW.getTime(),
     createdAtMs: NOW.getTime(),
     hidden: false,
+    hiddenReason: null,
     ...overrides,
   };
 }

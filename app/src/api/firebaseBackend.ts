@@ -59,7 +59,7 @@ export function createFirebaseBackend({ auth, firestore, functions, functionsUrl
     watchDocument: (path, { onData, onError }) =>
       onSnapshot(doc(firestore, path), LISTEN_OPTIONS, {
         next: (snapshot) => {
-          if (!snapshot.metadata.fromCache) onData(readDocument(snapshot));
+          if (!snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites) onData(readDocument(snapshot));
         },
         error: (error) => onError(convertToAppError(error)),
       }),

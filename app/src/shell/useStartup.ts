@@ -5,12 +5,15 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { i18n } from '../i18n/i18n';
 import type { AppServices } from '../services/appServices';
+import { usePushStore } from '../session/pushStore';
 import { useSessionStore } from '../session/sessionStore';
 import { useSettingsStore } from '../session/settingsStore';
+import { useWatchlistStore } from '../session/watchlistStore';
 import { FONTS } from '../theme/fonts';
 
 async function restoreStoredState(): Promise<void> {
-  await Promise.all([useSettingsStore.persist.rehydrate(), useSessionStore.persist.rehydrate()]);
+  const stores = [useSettingsStore, useSessionStore, useWatchlistStore, usePushStore];
+  await Promise.all(stores.map((store) => store.persist.rehydrate()));
   await i18n.changeLanguage(useSettingsStore.getState().language);
 }
 

@@ -4,6 +4,7 @@ export * from './coordinates';
 export * from './digits';
 export * from './durations';
 export * from './fieldSchemas';
+export * from './groupBy';
 export * from './languages';
 export * from './limits';
 export * from './money';

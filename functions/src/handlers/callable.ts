@@ -45,7 +45,7 @@ export function createCallable<Caller, Request, Response>(
   });
 }
 
-function convertToHttpsError(error: unknown): HttpsError {
+export function convertToHttpsError(error: unknown): HttpsError {
   if (error instanceof AppError) {
     const status = STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition';
     return new HttpsError(status, error.message, { code: error.code, params: error.params });

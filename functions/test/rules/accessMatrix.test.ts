@@ -20,6 +20,9 @@ const SERVER_ONLY_PATHS = [
   'rateLimits/1',
   'moderationLog/1',
   'accountDeletions/author',
+  'notificationDeliveries/1',
+  'priceIndexBuilds/1',
+  'recentPriceReports/active',
   'unlistedCollection/1',
 ];
 
