@@ -1,2 +1,4 @@
+export * from './compression';
 export * from './contract';
 export * from './photo';
+export * from './schemas';

@@ -1,9 +1,15 @@
-export type PhotoPurpose = 'visit' | 'avatar' | 'claimProof';
-export type PhotoSize = 'full' | 'thumbnail';
+export const PHOTO_PURPOSES = ['visit', 'avatar', 'claimProof'] as const;
+export type PhotoPurpose = (typeof PHOTO_PURPOSES)[number];
 
-export interface PhotoReference {
-  /** Random; it reveals neither the uploader nor the time. */
-  id: string;
+export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+export interface ImageDimensions {
   width: number;
   height: number;
+}
+
+export interface PhotoReference extends ImageDimensions {
+  /** Random; it reveals neither the uploader nor the time. */
+  id: string;
 }

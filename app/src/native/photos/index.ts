@@ -1,5 +1,7 @@
 import type { PhotoServices } from '../../services/photos';
+import { nativeImagePicker } from './imagePicker';
+import { nativePhotoFiles } from './photoFiles';
 
 export function createNativePhotoServices(): PhotoServices {
-  return {};
+  return { imagePicker: nativeImagePicker, photoFiles: nativePhotoFiles };
 }

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../i18n/formatters';
+import { AppText } from '../display/AppText';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { PhotoButton } from './PhotoButton';
+import { PhotoScrim } from './PhotoScrim';
+import { PhotoViewer, type PhotoListProps } from './PhotoViewer';
+
+const VISIBLE_PHOTO_COUNT = 3;
+
+/** One large photo with up to two small ones beside it; each opens the viewer. */
+export function PhotoCollage({ photoIds, onReport }: PhotoListProps): ReactNode {
+  const { formatCount } = useFormatters();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  if (photoIds.length === 0) return null;
+
+  const overflowCount = photoIds.length - VISIBLE_PHOTO_COUNT;
+  const buttonProps = { photoIds, onPress: setOpenIndex };
+  return (
+    <Row gap="sm" align="stretch" style={styles.collage}>
+      <PhotoButton {...buttonProps} index={0} size="full" style={styles.large} />
+      {photoIds.length > 1 && (
+        <Column gap="sm" isFlexible>
+          <PhotoButton {...buttonProps} index={1} size="thumbnail" style={styles.small} />
+          <PhotoButton {...buttonProps} index={2} size="thumbnail" style={styles.small}>
+            {overflowCount > 0 && (
+              <PhotoScrim>
+                <AppText variant="figureLarge">+{formatCount(overflowCount)}</AppText>
+              </PhotoScrim>
+            )}
+          </PhotoButton>
+        </Column>
+      )}
+      {openIndex !== null && (
+        <PhotoViewer
+          photoIds={photoIds}
+          initialIndex={openIndex}
+          onReport={onReport}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  collage: { width: '100%', aspectRatio: 5 / 3 },
+  large: { flex: 2 },
+  small: { flex: 1 },
+});
