@@ -1,9 +1,24 @@
+import { appendFile, mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { saveDeviceToken } from '@drehpunkt/functions/src/integrations/deviceTokens';
 import type { PushSender } from '@drehpunkt/functions/src/integrations/pushSender';
 import type { Firestore } from 'firebase-admin/firestore';
+import { getDataDirectory } from '../stack/paths';
 
-export function createLoggingPushSender(_db: Firestore): PushSender {
+export function getPushLogPath(): string {
+  return path.join(getDataDirectory(), 'push.jsonl');
+}
+
+/** Logs each message to the console and to the push log, whether or not the user has a registered device. */
+export function createLoggingPushSender(db: Firestore): PushSender {
   return {
-    register: async (token) => console.log('Push token', token),
-    send: async (userId, type, payload) => console.log('Push message', { userId, type, payload }),
+    register: (deviceToken) => saveDeviceToken(db, deviceToken),
+
+    async send(userId, type, payload) {
+      const line = JSON.stringify({ userId, type, ...payload });
+      console.log(`Push message: ${line}`);
+      await mkdir(getDataDirectory(), { recursive: true });
+      await appendFile(getPushLogPath(), `${line}\n`);
+    },
   };
 }

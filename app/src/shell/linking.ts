@@ -1,5 +1,6 @@
 import { DEEP_LINK_PREFIX } from '@drehpunkt/domain';
 import type { LinkingOptions } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
 import type { StackParams } from '../routes';
 import type { AppServices } from '../services/appServices';
 
@@ -18,6 +19,19 @@ const LINKING_CONFIG: LinkingOptions<StackParams>['config'] = {
   },
 };
 
-export function createLinkingOptions(_services: AppServices): LinkingOptions<StackParams> {
-  return { prefixes: [DEEP_LINK_PREFIX], config: LINKING_CONFIG };
+/** A tap on a notification is handled like the deep link that the notification carries. */
+export function createLinkingOptions({ push }: AppServices): LinkingOptions<StackParams> {
+  return {
+    prefixes: [DEEP_LINK_PREFIX],
+    config: LINKING_CONFIG,
+    getInitialURL: () => push.consumeLaunchUrl() ?? Linking.getLinkingURL(),
+    subscribe(openUrl) {
+      const linkSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
+      const stopWatchingTaps = push.watchTaps(openUrl);
+      return () => {
+        linkSubscription.remove();
+        stopWatchingTaps();
+      };
+    },
+  };
 }

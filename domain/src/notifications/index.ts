@@ -1,2 +1,4 @@
 export * from './contract';
 export * from './notificationEvent';
+export * from './schemas';
+export * from './watchItem';

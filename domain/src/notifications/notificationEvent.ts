@@ -1,3 +1,6 @@
+import type { UserSettings } from '../auth';
+import type { PushToken } from './schemas';
+
 /** `actorId` is the user who caused the event and who is never notified of it. */
 export type NotificationEvent =
   | { kind: 'priceChange'; actorId: string | null; shopId: string; previousCents: number | null; priceCents: number }
@@ -6,13 +9,13 @@ export type NotificationEvent =
   | { kind: 'friendRequest'; actorId: string; recipientId: string }
   | { kind: 'friendAccepted'; actorId: string; recipientId: string };
 
-export type NotificationType = 'friends' | 'offers' | 'prices';
+/** Each type has a toggle in the settings, and is the id of an Android notification channel. */
+export const NOTIFICATION_TYPES = ['friends', 'offers', 'prices'] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 /** The document in `deviceTokens`. */
-export interface DeviceToken {
+export interface DeviceToken extends PushToken {
   userId: string;
-  token: string;
-  platform: 'ios' | 'android';
 }
 
 export interface PushPayload {
@@ -20,4 +23,8 @@ export interface PushPayload {
   body: string;
   /** The deep link that a tap on the notification opens. */
   url: string;
+}
+
+export function isNotificationEnabled(settings: UserSettings, type: NotificationType): boolean {
+  return { friends: settings.notifyFriends, offers: settings.notifyOffers, prices: settings.notifyPrices }[type];
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './computePriceIndex';
+export * from './priceArea';
+export * from './priceTrend';

@@ -5,6 +5,10 @@ import * as logger from 'firebase-functions/logger';
 
 const QUEUE_NAME = `locations/${FUNCTIONS_REGION}/functions/deliverNotification`;
 
+export interface NotificationTask {
+  event: NotificationEvent;
+}
+
 export interface NotificationQueue {
   /** Never rejects, because a notification must not fail the action that caused it. Call it after the commit. */
   enqueue(event: NotificationEvent): Promise<void>;
@@ -14,7 +18,7 @@ export function createNotificationQueue(app: App): NotificationQueue {
   return {
     async enqueue(event) {
       try {
-        await getFunctions(app).taskQueue(QUEUE_NAME).enqueue({ event });
+        await getFunctions(app).taskQueue<NotificationTask>(QUEUE_NAME).enqueue({ event });
       } catch (error) {
         logger.error(`Failed to enqueue a notification event of kind ${event.kind}`, error);
       }
