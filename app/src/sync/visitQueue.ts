@@ -15,7 +15,7 @@ export interface VisitQueue {
   discardVisit(visitId: string): Promise<void>;
   /** For a confirmed sign-out or account deletion. */
   eraseVisits(userId: string): Promise<void>;
-  /** Holds the visit back until it is enqueued again or the returned function is called. */
+  /** Holds the visit back until the returned function is called. */
   lockVisit(visitId: string): () => void;
   addResult(result: VisitResult): void;
   acknowledgeResult(visitId: string): void;
@@ -52,20 +52,13 @@ export function createVisitQueue(
     return lastFlush;
   }
 
-  function unlockVisit(visitId: string): void {
-    if (store.getState().lockedVisitId === visitId) store.setState({ lockedVisitId: null });
-  }
-
   return {
     store,
     flushVisits,
     addResult: store.addResult,
     discardVisit: store.removeVisit,
     eraseVisits: store.removeUserVisits,
-    async enqueueVisit(visit) {
-      await store.putVisit({ ...visit, mayBeCommitted: false, failure: null });
-      unlockVisit(visit.id);
-    },
+    enqueueVisit: (visit) => store.putVisit({ ...visit, mayBeCommitted: false, failure: null }),
     async retryVisit(visitId) {
       await store.updateVisit(visitId, () => ({ failure: null }));
       await flushVisits();
@@ -80,7 +73,7 @@ export function createVisitQueue(
     lockVisit(visitId) {
       store.setState({ lockedVisitId: visitId });
       return () => {
-        unlockVisit(visitId);
+        store.setState({ lockedVisitId: null });
         void flushVisits();
       };
     },
