@@ -1,1 +1,3 @@
-export {};
+export * from './findSearchResults';
+export * from './normalizeSearchText';
+export * from './searchEntries';
