@@ -1,1 +1,2 @@
-export {};
+export * from './openPredicate';
+export * from './shopFilter';

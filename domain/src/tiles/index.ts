@@ -1,1 +1,3 @@
-export {};
+export * from './catalogShop';
+export * from './tileFormat';
+export * from './tileLayout';

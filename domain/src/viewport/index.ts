@@ -1,1 +1,2 @@
-export {};
+export * from './bounds';
+export * from './shopGrid';
