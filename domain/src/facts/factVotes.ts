@@ -1,0 +1,67 @@
+import { SAUCES, type Amenity, type Sauce, type Shop } from '../shops';
+
+const MIN_AGREEING_VOTES = 2;
+
+/** In the order in which the app asks for them. */
+export const VOTABLE_FACTS = ['halal', 'cardPayment', 'seating', 'wifi', 'sauces'] as const;
+export type VotableFact = (typeof VOTABLE_FACTS)[number];
+
+export interface FactAnswers extends Partial<Record<Amenity, boolean>> {
+  /** A vote for each listed sauce and against each other one. */
+  sauces?: Sauce[];
+}
+
+/** The document `shops/{shopId}/factVotes/{userId}`. */
+export interface FactVote {
+  userId: string;
+  shopId: string;
+  answers: FactAnswers;
+  updatedAtMs: number;
+}
+
+/** Returns the unknown facts that a vote can set and that `ownAnswers` does not cover. */
+export function listUnansweredFacts(shop: Shop, ownAnswers: FactAnswers): VotableFact[] {
+  return VOTABLE_FACTS.filter(
+    (fact) => !isFactKnown(shop, fact) && !isFactLocked(shop, fact) && ownAnswers[fact] === undefined,
+  );
+}
+
+/** Returns the fields of `shop` that `votes` decide. A community fact that has lost its majority becomes unknown. */
+export function applyFactVotes(shop: Shop, votes: FactAnswers[]): Partial<Shop> {
+  const consensus = computeConsensus(votes);
+  const factSources = { ...shop.factSources };
+  const communityFacts = VOTABLE_FACTS.filter(
+    (fact) => factSources[fact] === 'community' || (isFactKnown(consensus, fact) && !isFactLocked(shop, fact)),
+  );
+  for (const fact of communityFacts) {
+    if (isFactKnown(consensus, fact)) factSources[fact] = 'community';
+    else delete factSources[fact];
+  }
+  return { ...Object.fromEntries(communityFacts.map((fact) => [fact, consensus[fact]])), factSources };
+}
+
+function isFactKnown(facts: Pick<Shop, VotableFact>, fact: VotableFact): boolean {
+  return fact === 'sauces' ? facts.sauces.length > 0 : facts[fact] !== null;
+}
+
+function isFactLocked({ factSources }: Shop, fact: VotableFact): boolean {
+  return factSources[fact] === 'owner' || factSources[fact] === 'moderator';
+}
+
+function computeConsensus(votes: FactAnswers[]): Pick<Shop, VotableFact> {
+  return {
+    halal: findMajority(votes.map((vote) => vote.halal)),
+    cardPayment: findMajority(votes.map((vote) => vote.cardPayment)),
+    seating: findMajority(votes.map((vote) => vote.seating)),
+    wifi: findMajority(votes.map((vote) => vote.wifi)),
+    sauces: SAUCES.filter((sauce) => findMajority(votes.map((vote) => vote.sauces?.includes(sauce)))),
+  };
+}
+
+/** `undefined` is an abstention. Returns `null` without a majority of at least `MIN_AGREEING_VOTES`. */
+function findMajority(answers: (boolean | undefined)[]): boolean | null {
+  const yesCount = answers.filter((answer) => answer === true).length;
+  const noCount = answers.filter((answer) => answer === false).length;
+  if (yesCount === noCount || Math.max(yesCount, noCount) < MIN_AGREEING_VOTES) return null;
+  return yesCount > noCount;
+}
