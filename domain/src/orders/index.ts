@@ -1,1 +1,3 @@
-export {};
+export * from './order';
+export { ORDER_LANGUAGES, type OrderLanguage } from './orderPhrases';
+export * from './orderText';

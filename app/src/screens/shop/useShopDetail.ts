@@ -1,0 +1,39 @@
+import { getErrorCode, summarizeShop, type Shop, type ShopSummary } from '@drehpunkt/domain';
+import { useEffect } from 'react';
+import type { QueryState } from '../../api/queryState';
+import { useShop } from '../../api/shops';
+import { removeCachedShop, updateCachedShop, useCachedShop } from '../../catalog/cachedShops';
+import { useCurrentUser } from '../../session/sessionStore';
+
+export interface ShopDetail {
+  summary: ShopSummary;
+  /** `null` while only the cached summary is available. */
+  shop: Shop | null;
+  status: Shop['status'];
+  isOwner: boolean;
+}
+
+/** Falls back to the cached summary until the shop has loaded, and updates the cache from the server's response. */
+export function useShopDetail(shopId: string): { detail: ShopDetail | null; query: QueryState<unknown> } {
+  const userId = useCurrentUser()?.id;
+  const cachedShop = useCachedShop(shopId);
+  const query = useShop(shopId);
+  const { data } = query;
+  const isMissing = getErrorCode(query.error) === 'shop-not-found';
+
+  useEffect(() => {
+    if (isMissing || data?.shop.status === 'hidden') removeCachedShop(shopId);
+    else if (data) updateCachedShop(summarizeShop(data.shop, data.hours));
+  }, [shopId, data, isMissing]);
+
+  if (isMissing) return { query, detail: null };
+  if (data) {
+    const { shop, hours } = data;
+    return {
+      query,
+      detail: { summary: summarizeShop(shop, hours), shop, status: shop.status, isOwner: shop.ownerId === userId },
+    };
+  }
+  const status = cachedShop?.isPending ? 'pending' : 'active';
+  return { query, detail: cachedShop && { summary: cachedShop, shop: null, status, isOwner: false } };
+}
