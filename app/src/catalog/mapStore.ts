@@ -1,0 +1,84 @@
+import {
+  createBoundsAround,
+  GERMANY_BOUNDS,
+  getBoundsCenter,
+  type Bounds,
+  type Coordinates,
+  type ShopSummary,
+} from '@drehpunkt/domain';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+const SHOP_RADIUS_METERS = 250;
+/** Extended to the north, so that the search bar and the location banner cover Denmark and not Germany. */
+const OVERVIEW_BOUNDS: Bounds = { ...GERMANY_BOUNDS, north: GERMANY_BOUNDS.north + 1.8 };
+
+type MapMode = 'map' | 'list';
+
+interface MapState {
+  /** The area that the map was last asked to show. */
+  cameraBounds: Bounds;
+  visibleBounds: Bounds;
+  /** True from launch, or from a request to locate the user, until the map moves. */
+  shouldCenterOnUser: boolean;
+  selectedShopId: string | null;
+  mode: MapMode;
+}
+
+export const useMapStore = create<MapState>()(() => ({
+  cameraBounds: OVERVIEW_BOUNDS,
+  visibleBounds: OVERVIEW_BOUNDS,
+  shouldCenterOnUser: true,
+  selectedShopId: null,
+  mode: 'map',
+}));
+
+export function useMapCenter(): Coordinates {
+  return useMapStore(useShallow((state) => getBoundsCenter(state.visibleBounds)));
+}
+
+export function getMapCenter(): Coordinates {
+  return getBoundsCenter(useMapStore.getState().visibleBounds);
+}
+
+export function setVisibleBounds(visibleBounds: Bounds): void {
+  useMapStore.setState({ visibleBounds });
+}
+
+/** The map moves as soon as the position is known, unless it is moved elsewhere first. */
+export function requestCenterOnUser(): void {
+  useMapStore.setState({ shouldCenterOnUser: true });
+}
+
+export function cancelCenterOnUser(): void {
+  useMapStore.setState({ shouldCenterOnUser: false });
+}
+
+export function moveCamera(cameraBounds: Bounds): void {
+  useMapStore.setState({ cameraBounds, shouldCenterOnUser: false });
+}
+
+export function selectShop(selectedShopId: string | null): void {
+  useMapStore.setState({ selectedShopId });
+}
+
+export function setMapMode(mode: MapMode): void {
+  useMapStore.setState({ mode });
+}
+
+/** Sets `visibleBounds` at once, so that the destination's tiles load while the camera moves. */
+export function showAreaOnMap(center: Coordinates, radiusMeters: number): void {
+  const bounds = createBoundsAround(center, radiusMeters);
+  moveCamera(bounds);
+  useMapStore.setState({ visibleBounds: bounds, selectedShopId: null, mode: 'map' });
+}
+
+export function showShopOnMap(shop: Pick<ShopSummary, 'id' | 'lat' | 'lng'>): void {
+  showAreaOnMap(shop, SHOP_RADIUS_METERS);
+  selectShop(shop.id);
+}
+
+/** Copies the bounds, because the camera moves only for a new identity. */
+export function showGermanyOnMap(): void {
+  moveCamera({ ...OVERVIEW_BOUNDS });
+}

@@ -1,0 +1,68 @@
+import type { ShopCell } from '@drehpunkt/domain';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { getFormatters } from '../../i18n/formatters';
+import { useServices } from '../../services/appServices';
+import { createStylesHook, RADII, SIZES, useTheme } from '../../theme';
+import { MARKER_Z_INDEXES } from './markerLayers';
+
+const FRAME_WIDTH_DP = 20;
+const CHARACTER_WIDTH_DP = 7;
+
+interface ClusterMarkerProps {
+  cell: ShopCell;
+  onPress?: (cell: ShopCell) => void;
+}
+
+/** Every pan creates new cells, most of which hold the same shops as before. */
+function arePropsEqual(previous: ClusterMarkerProps, next: ClusterMarkerProps): boolean {
+  const nextShops = next.cell.shops;
+  return (
+    previous.onPress === next.onPress &&
+    previous.cell.shops.length === nextShops.length &&
+    previous.cell.shops.every((shop, index) => shop === nextShops[index])
+  );
+}
+
+export const ClusterMarker = memo(function ClusterMarker({ cell, onPress }: ClusterMarkerProps): ReactNode {
+  const { t } = useTranslation();
+  const { MapMarker } = useServices();
+  const { colorScheme, language } = useTheme();
+  const styles = useStyles();
+  const countText = getFormatters(language).formatCount(cell.shops.length);
+  const diameterDp = Math.max(SIZES.touchTarget, FRAME_WIDTH_DP + countText.length * CHARACTER_WIDTH_DP);
+
+  return (
+    <MapMarker
+      key={`${countText} ${colorScheme}`}
+      lat={cell.lat}
+      lng={cell.lng}
+      label={t('map.cluster', { count: cell.shops.length })}
+      widthDp={diameterDp}
+      heightDp={diameterDp}
+      anchor="center"
+      zIndex={MARKER_Z_INDEXES.cluster}
+      onPress={onPress && (() => onPress(cell))}
+    >
+      <View style={styles.bubble}>
+        <Text allowFontScaling={false} style={styles.count}>
+          {countText}
+        </Text>
+      </View>
+    </MapMarker>
+  );
+}, arePropsEqual);
+
+const useStyles = createStylesHook(({ colors, typography }) => ({
+  bubble: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: colors.markerRing,
+    backgroundColor: colors.surfaceInverse,
+  },
+  count: { ...typography.figureSmall, fontSize: 12, color: colors.textInverse },
+}));

@@ -1,0 +1,104 @@
+import { getOpenPredicate, type OpeningHours, type ShopSummary } from '@drehpunkt/domain';
+import Moon from 'lucide-react-native/icons/moon';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { useNow } from '../../catalog/useNow';
+import { getFormatters } from '../../i18n/formatters';
+import { useServices } from '../../services/appServices';
+import { createStylesHook, RADII, SIZES, useTheme } from '../../theme';
+import { MARKER_Z_INDEXES } from './markerLayers';
+
+const ICON_SIZE_DP = 13;
+const GAP_DP = 3;
+/** The advance of `figureSmall`, which is monospaced. */
+const CHARACTER_WIDTH_DP = 8;
+/** Padding and border on both sides. */
+const FRAME_WIDTH_DP = 18;
+const SELECTED_SCALE = 1.3;
+
+type OpenState = 'open' | 'closed' | 'unknown';
+
+function getOpenState(hours: OpeningHours, now: Date): OpenState {
+  if (hours.intervals.length === 0) return 'unknown';
+  return getOpenPredicate(now)(hours) ? 'open' : 'closed';
+}
+
+function computePinWidthDp(amount: string | null, openState: OpenState): number {
+  const priceWidthDp = amount === null ? ICON_SIZE_DP : amount.length * CHARACTER_WIDTH_DP;
+  return FRAME_WIDTH_DP + priceWidthDp + (openState === 'open' ? 0 : ICON_SIZE_DP + GAP_DP);
+}
+
+interface ShopMarkerProps {
+  shop: ShopSummary;
+  isSelected?: boolean;
+  onPress?: (shop: ShopSummary) => void;
+}
+
+export const ShopMarker = memo(function ShopMarker({ shop, isSelected, onPress }: ShopMarkerProps): ReactNode {
+  const { t } = useTranslation();
+  const { MapMarker } = useServices();
+  const { colors, colorScheme, language } = useTheme();
+  const { formatAmount, formatPrice } = getFormatters(language);
+  const styles = useStyles();
+  const openState = getOpenState(shop.hours, useNow());
+  const amount = shop.priceCents === null ? null : formatAmount(shop.priceCents);
+  const price = shop.priceCents === null ? t('common.shop.noPrice') : formatPrice(shop.priceCents);
+  const width = computePinWidthDp(amount, openState);
+  const fill = openState === 'open' ? styles.open : styles.inactive;
+  const layer = openState === 'open' ? 'openShop' : 'inactiveShop';
+
+  return (
+    <MapMarker
+      key={`${amount} ${openState} ${colorScheme}`}
+      lat={shop.lat}
+      lng={shop.lng}
+      label={`${shop.name}, ${price}, ${t(`common.hours.${openState}`)}`}
+      widthDp={Math.max(SIZES.touchTarget, Math.ceil(isSelected ? width * SELECTED_SCALE : width))}
+      heightDp={SIZES.touchTarget}
+      anchor="bottom"
+      zIndex={MARKER_Z_INDEXES[isSelected ? 'selectedShop' : layer]}
+      onPress={onPress && (() => onPress(shop))}
+    >
+      <View style={[styles.pin, isSelected && styles.selectedPin]}>
+        <View style={[styles.pill, fill, { width }, isSelected && styles.selectedPill]}>
+          {openState === 'closed' && <Moon size={ICON_SIZE_DP} color={colors.textOnMarker} />}
+          {openState === 'unknown' && (
+            <Text allowFontScaling={false} style={styles.text}>
+              ?
+            </Text>
+          )}
+          {amount === null ? (
+            <Utensils size={ICON_SIZE_DP} color={colors.textOnMarker} />
+          ) : (
+            <Text allowFontScaling={false} style={styles.text}>
+              {amount}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.tip, fill]} />
+      </View>
+    </MapMarker>
+  );
+});
+
+const useStyles = createStylesHook(({ colors, typography }) => ({
+  pin: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 2 },
+  selectedPin: { transform: [{ scale: SELECTED_SCALE }], transformOrigin: 'bottom' },
+  pill: {
+    height: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP_DP,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+  selectedPill: { borderColor: colors.accent },
+  tip: { width: 8, height: 8, marginTop: -6, transform: [{ scaleY: 1.15 }, { rotate: '45deg' }] },
+  open: { backgroundColor: colors.markerOpen },
+  inactive: { backgroundColor: colors.markerClosed },
+  text: { ...typography.figureSmall, color: colors.textOnMarker },
+}));
