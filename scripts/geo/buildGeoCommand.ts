@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { runCommand } from '../runCommand';
+import { resolveArgumentPath, runCommand } from '../runCommand';
 import { buildCountryOutlines, buildMunicipalityTopology, buildStateOutlines } from './outlines';
 import { buildPlaceTables } from './placeTables';
 import { readGeoSources } from './sources';
@@ -27,7 +27,7 @@ runCommand(async () => {
   const [sourceDirectory] = parseArgs({ allowPositionals: true }).positionals;
   if (!sourceDirectory) throw new Error('Usage: npm run build:geo -- SOURCE_DIRECTORY (see docs/shop-data.md)');
 
-  const { municipalities, states, settlements, world } = readGeoSources(sourceDirectory);
+  const { municipalities, states, settlements, world } = readGeoSources(resolveArgumentPath(sourceDirectory));
   const placeTables = buildPlaceTables(municipalities, settlements);
   const boundaries = buildMunicipalityTopology(municipalities);
   await writeGeneratedFile('domain/src/geography/towns', serializeAsAscii(placeTables));

@@ -1,6 +1,9 @@
 import type { Shop } from '@drehpunkt/domain';
 import type { ServiceContext } from '@drehpunkt/functions/src/services/context';
 import { loadMunicipalityFinder } from '@drehpunkt/functions/src/services/geo/municipalityFinder';
+import { formatConversionSummary } from '../../../scripts/importShops/conversionSummary';
+import { convertObjects } from '../../../scripts/importShops/convertObjects';
+import { readExportFile } from '../../../scripts/importShops/readExportFile';
 import { createSparseShop, generateFeaturedShops } from './featuredShops';
 import { generateShops } from './generateShops';
 import { writeShops } from './writeShops';
@@ -23,4 +26,10 @@ export async function seedDemoShops({ db, now }: ServiceContext): Promise<Shop[]
   return featuredShops.map(({ shop }) => shop);
 }
 
-export async function seedImportedShops(_context: ServiceContext, _shopsFile: string): Promise<void> {}
+/** The database is empty, so there is nothing to merge and plain batches replace the importer's transactions. */
+export async function seedImportedShops({ db, now }: ServiceContext, shopsFile: string): Promise<void> {
+  const conversion = await convertObjects(await readExportFile(shopsFile), now);
+  console.log(formatConversionSummary(conversion));
+  const shops = conversion.shops.map((imported) => ({ ...imported, menuItems: [], priceReports: [] }));
+  await writeShops(db, shops);
+}
