@@ -2,6 +2,9 @@ import type { NotificationEvent } from '@drehpunkt/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServiceContext } from './context';
 
+/** The SDK's backoff between 8 attempts sums to about 32 s, within a callable's timeout of 60 s. */
+const TRANSACTION_OPTIONS = { maxAttempts: 8 };
+
 /** One attempt of a transaction. */
 export interface TransactionScope extends ServiceContext {
   transaction: Transaction;
@@ -17,7 +20,7 @@ export async function runInTransaction<Result>(
   const { result, events } = await context.db.runTransaction(async (transaction) => {
     const scope: TransactionScope = { ...context, transaction, pendingEvents: [] };
     return { result: await runAttempt(scope), events: scope.pendingEvents };
-  });
+  }, TRANSACTION_OPTIONS);
   await Promise.all(events.map((event) => context.notificationQueue.enqueue(event)));
   return result;
 }

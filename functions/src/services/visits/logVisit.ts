@@ -6,6 +6,7 @@ import { requireQuota, type RateLimit } from '../rateLimits';
 import { readActiveShop } from '../shops/shopDocuments';
 import { runInTransaction, type TransactionScope } from '../transactionScope';
 import { applyVisitChange } from './applyVisitChange';
+import { runSerialized } from './runSerialized';
 import { getVisitReceiptCollection, requireAuthor } from './visitDocuments';
 import { createDish, resolveVisitTimeMs, type VisitDraft } from './visitFields';
 
@@ -13,23 +14,30 @@ const VISIT_LIMIT: RateLimit = { errorCode: 'visit-daily-limit', maxCount: LIMIT
 
 /** Idempotent: a repeated `request.id` returns the first response and changes nothing. */
 export function logVisit(context: ServiceContext, user: User, request: LogVisitRequest): Promise<LogVisitResponse> {
-  const receiptReference = getVisitReceiptCollection(context.db).doc(request.id);
+  // Concurrent transactions on one user or shop abort each other and back off for seconds, so they queue instead.
+  return runSerialized(`users/${user.id}`, () =>
+    runSerialized(`shops/${request.shopId}`, () =>
+      runInTransaction(context, (scope) => logVisitOnce(scope, user, request)),
+    ),
+  );
+}
 
-  return runInTransaction(context, async (scope) => {
-    const receipt = (await scope.transaction.get(receiptReference)).data();
-    if (receipt) {
-      requireAuthor(receipt, user.id);
-      return receipt.response;
-    }
+async function logVisitOnce(scope: TransactionScope, user: User, request: LogVisitRequest): Promise<LogVisitResponse> {
+  const { db, transaction } = scope;
+  const receiptReference = getVisitReceiptCollection(db).doc(request.id);
+  const receipt = (await transaction.get(receiptReference)).data();
+  if (receipt) {
+    requireAuthor(receipt, user.id);
+    return receipt.response;
+  }
 
-    await requireUnusedId(scope, request);
-    const quota = await requireQuota(scope, scope.transaction, VISIT_LIMIT, user.id);
-    const response = await createVisit(scope, user, request);
-    quota.consume();
-    scope.transaction.create(receiptReference, { userId: user.id, response });
-    scope.pendingEvents.push({ kind: 'friendVisit', actorId: user.id, visitId: request.id });
-    return response;
-  });
+  await requireUnusedId(scope, request);
+  const quota = await requireQuota(scope, transaction, VISIT_LIMIT, user.id);
+  const response = await createVisit(scope, user, request);
+  quota.consume();
+  transaction.create(receiptReference, { userId: user.id, response });
+  scope.pendingEvents.push({ kind: 'friendVisit', actorId: user.id, visitId: request.id });
+  return response;
 }
 
 /** The client chooses the id that the visit and its price report share, and must not overwrite either. */
