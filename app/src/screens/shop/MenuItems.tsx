@@ -8,10 +8,11 @@ import { MenuItemRow } from './MenuItemRow';
 import { MissingPriceCard } from './MissingPriceCard';
 import type { ShopDetail } from './useShopDetail';
 
-/** By category, then from the lowest price to the highest, with unpriced items last. */
+/** By category; within one, verified prices first, then ascending by price, with unpriced items last. */
 function compareMenuItems(first: MenuItem, second: MenuItem): number {
   return (
     CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category) ||
+    Number(second.price?.source === 'owner') - Number(first.price?.source === 'owner') ||
     (first.price?.priceCents ?? Number.MAX_SAFE_INTEGER) - (second.price?.priceCents ?? Number.MAX_SAFE_INTEGER)
   );
 }

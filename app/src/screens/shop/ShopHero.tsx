@@ -27,12 +27,10 @@ export function ShopHero({ shopId, photoIds }: { shopId: string; photoIds: strin
 
   return (
     <View style={{ height, backgroundColor: TINT_BY_CATEGORY[category] }}>
-      <LinearGradient colors={HIGHLIGHT_COLORS} start={{ x: 0, y: 0 }} end={{ x: 0.8, y: 0.8 }} style={styles.artwork}>
+      <LinearGradient colors={HIGHLIGHT_COLORS} start={{ x: 0, y: 0 }} end={{ x: 0.6, y: 0.6 }} style={styles.artwork}>
         <DishArtwork category={category} size={ARTWORK_SIZE} />
       </LinearGradient>
       {photoIds.length > 0 && <HeroPhotos photoIds={photoIds} height={height} />}
-      {/* Keeps the dark status bar legible on a dark photo. */}
-      <LinearGradient colors={HIGHLIGHT_COLORS} style={[styles.scrim, { height: topInset + SPACING.xl }]} />
     </View>
   );
 }
@@ -70,6 +68,8 @@ function HeroPhotos({ photoIds, height }: { photoIds: string[]; height: number }
           </Touchable>
         )}
       />
+      {/* Keeps the dark status bar legible on a dark photo. */}
+      <LinearGradient colors={HIGHLIGHT_COLORS} style={styles.scrim} />
       <View style={styles.counter}>
         <Tag icon={Images} label={`${visibleIndex + 1} / ${photoIds.length}`} />
       </View>
@@ -87,6 +87,6 @@ function HeroPhotos({ photoIds, height }: { photoIds: string[]; height: number }
 
 const styles = StyleSheet.create({
   artwork: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: RADII.sheet + SPACING.xs },
-  scrim: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, start: 0, end: 0, height: '35%', pointerEvents: 'none' },
   counter: { position: 'absolute', end: SPACING.screen, bottom: RADII.sheet + SPACING.md, pointerEvents: 'none' },
 });

@@ -40,7 +40,7 @@ export function TodayHours({ detail }: { detail: ShopDetail }): ReactNode {
         accessibilityHint={t('shop.hours.expandHint')}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Row isWrapping justify="space-between" style={styles.line}>
+        <Row isWrapping justify="space-between" style={[styles.line, styles.padded]}>
           <OpenStatusText hours={hours} />
           <Row gap="xs" style={styles.today}>
             <AppText variant="caption" color="textSecondary">
@@ -62,6 +62,7 @@ export function TodayHours({ detail }: { detail: ShopDetail }): ReactNode {
 
 const styles = StyleSheet.create({
   line: { minHeight: SIZES.touchTarget, alignContent: 'center', columnGap: SPACING.md },
+  padded: { paddingVertical: SPACING.sm },
   today: { flexShrink: 1 },
   week: { marginBottom: SPACING.md },
 });
