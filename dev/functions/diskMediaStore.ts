@@ -9,14 +9,14 @@ export function getMediaFilePath(mediaPath: string): string {
   return path.join(getDataDirectory(), 'media', path.posix.normalize(`/${mediaPath}`));
 }
 
-export function createDiskMediaStore(): MediaStore {
+export function createDiskMediaStore(port = PORTS.media): MediaStore {
   const host = process.env.DREHPUNKT_PUBLIC_HOST ?? LOOPBACK_HOST;
   return {
     async upload(file, mediaPath) {
       await mkdir(path.dirname(getMediaFilePath(mediaPath)), { recursive: true });
       await writeFile(getMediaFilePath(mediaPath), file.bytes);
     },
-    getUrl: async (mediaPath) => `http://${host}:${PORTS.media}/${mediaPath}`,
+    getUrl: async (mediaPath) => `http://${host}:${port}/${mediaPath}`,
     delete: (mediaPath) => rm(getMediaFilePath(mediaPath), { force: true }),
   };
 }

@@ -1,16 +1,17 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import { PORTS } from '../addresses';
 import { getMediaFilePath } from './diskMediaStore';
 
 /** Serves the URLs of the disk MediaStore. */
-export async function startMediaServer(host: string): Promise<void> {
+export async function startMediaServer(host: string, port = PORTS.media): Promise<Server> {
   const server = createServer((request, response) => {
     readFile(getMediaFilePath(request.url ?? '')).then(
       (bytes) => response.writeHead(200, { 'content-type': 'image/jpeg' }).end(bytes),
       () => response.writeHead(404).end(),
     );
   });
-  await once(server.listen(PORTS.media, host), 'listening');
+  await once(server.listen(port, host), 'listening');
+  return server;
 }

@@ -45,6 +45,11 @@ export function canEditQueuedVisit(visit: QueuedVisit): boolean {
   return !visit.mayBeCommitted;
 }
 
+/** The photos that the server does not have yet. */
+export function listMissingPhotos(visit: VisitDraft | undefined): QueuedPhoto[] {
+  return visit?.photos.filter((photo) => photo.photoId === null) ?? [];
+}
+
 export function createLogVisitRequest(visit: VisitDraft): LogVisitRequest {
   const { id, shopId, menuItemId, stars, priceCents, comment, visitedAtMs } = visit;
   const photoIds = visit.photos.flatMap((photo) => photo.photoId ?? []);

@@ -1,7 +1,13 @@
 import { getErrorCode, type ErrorCode, type LogVisitRequest, type LogVisitResponse } from '@drehpunkt/domain';
 import { randomUUID } from 'expo-crypto';
 import type { LocalPhoto } from '../api/photos';
-import { createLogVisitRequest, getSyncStatus, type QueuedPhoto, type QueuedVisit } from './queuedVisit';
+import {
+  createLogVisitRequest,
+  getSyncStatus,
+  listMissingPhotos,
+  type QueuedPhoto,
+  type QueuedVisit,
+} from './queuedVisit';
 import type { VisitQueueStore } from './visitQueueStore';
 
 /** The request may have been committed. */
@@ -26,29 +32,47 @@ export function isSendable(store: VisitQueueStore, transport: VisitTransport, vi
   );
 }
 
-/** Sends the photos and then the visit, and stops at the first failure, which it records in the visit. */
+/** Uploads the missing photos, and sends the visit once it has them all. A failure is recorded in the visit. */
 export async function sendQueuedVisit(
   store: VisitQueueStore,
   transport: VisitTransport,
   visitId: string,
 ): Promise<void> {
-  // Read before each request, since the user can edit, discard or sign out during an upload.
-  const visit = store.findVisit(visitId);
-  if (!visit || !isSendable(store, transport, visit)) return;
-
-  const photo = visit.photos.find(({ photoId }) => photoId === null);
-  if (!photo) return commitVisit(store, transport, visit);
-
-  try {
-    const photoId = await transport.uploadPhoto(photo);
-    await store.updateVisit(visitId, ({ photos }) => ({
-      failure: null,
-      photos: photos.map((other) => (other.uploadId === photo.uploadId ? { ...other, photoId } : other)),
-    }));
-  } catch (error) {
-    return store.updateVisit(visitId, () => ({ failure: { stage: 'photos', code: getErrorCode(error) } }));
+  // Called before each request, since the user can edit, discard or sign out during an upload.
+  function findSendableVisit(): QueuedVisit | undefined {
+    const visit = store.findVisit(visitId);
+    return visit && isSendable(store, transport, visit) ? visit : undefined;
   }
-  return sendQueuedVisit(store, transport, visitId);
+
+  let photoErrorCode: ErrorCode | undefined;
+  for (const { uploadId } of listMissingPhotos(findSendableVisit())) {
+    const photo = listMissingPhotos(findSendableVisit()).find((missingPhoto) => missingPhoto.uploadId === uploadId);
+    try {
+      if (photo) await uploadQueuedPhoto(store, transport, visitId, photo);
+    } catch (error) {
+      photoErrorCode = getErrorCode(error);
+      // Each further photo would wait for its own timeout.
+      if (photoErrorCode === 'offline') break;
+    }
+  }
+
+  const visit = findSendableVisit();
+  if (!visit) return;
+  if (listMissingPhotos(visit).length === 0) await commitVisit(store, transport, visit);
+  else if (photoErrorCode)
+    await store.updateVisit(visitId, () => ({ failure: { stage: 'photos', code: photoErrorCode } }));
+}
+
+async function uploadQueuedPhoto(
+  store: VisitQueueStore,
+  transport: VisitTransport,
+  visitId: string,
+  photo: QueuedPhoto,
+): Promise<void> {
+  const photoId = await transport.uploadPhoto(photo);
+  await store.updateVisit(visitId, ({ photos }) => ({
+    photos: photos.map((other) => (other.uploadId === photo.uploadId ? { ...other, photoId } : other)),
+  }));
 }
 
 async function commitVisit(store: VisitQueueStore, transport: VisitTransport, visit: QueuedVisit): Promise<void> {

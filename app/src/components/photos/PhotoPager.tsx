@@ -16,7 +16,8 @@ import { Column } from '../layout/Column';
 
 const ANIMATION = { duration: DURATIONS_MS.panel };
 /** A swipe counts as if it continued at its final velocity for this long. */
-const MOMENTUM_SECONDS = 0.25;
+const MOMENTUM_SECONDS = 0.15;
+const MIN_SWIPE_PAGE_FRACTION = 0.25;
 
 interface PhotoPagerProps {
   photoIds: string[];
@@ -41,7 +42,8 @@ export function PhotoPager({ photoIds, index, onIndexChange }: PhotoPagerProps):
     .activeOffsetX([-10, 10])
     .onUpdate(({ translationX }) => animatedIndex.set(index - translationX / pageOffset))
     .onEnd(({ translationX, velocityX }) => {
-      const step = -Math.sign(Math.round((translationX + velocityX * MOMENTUM_SECONDS) / pageOffset));
+      const pageFraction = -(translationX + velocityX * MOMENTUM_SECONDS) / pageOffset;
+      const step = Math.abs(pageFraction) < MIN_SWIPE_PAGE_FRACTION ? 0 : Math.sign(pageFraction);
       const nextIndex = Math.max(0, Math.min(index + step, lastIndex));
       animatedIndex.set(withTiming(nextIndex, ANIMATION));
       scheduleOnRN(onIndexChange, nextIndex);

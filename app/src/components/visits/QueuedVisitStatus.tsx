@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { translateError } from '../../i18n/translateError';
 import { useStackNavigation } from '../../routes';
-import { canEditQueuedVisit, getSyncStatus, type QueuedVisit } from '../../sync/queuedVisit';
+import { canEditQueuedVisit, getSyncStatus, listMissingPhotos, type QueuedVisit } from '../../sync/queuedVisit';
 import { useVisitQueue } from '../../sync/useVisitQueue';
 import { SPACING } from '../../theme';
 import { TextButton } from '../controls/TextButton';
@@ -56,7 +56,7 @@ function QueuedVisitActions({ visit }: { visit: QueuedVisit }): ReactNode {
   const isRefused = getSyncStatus(visit.failure?.code) === 'refused';
 
   async function sendWithoutFailedPhotos(): Promise<void> {
-    const count = visit.photos.filter((photo) => photo.photoId === null).length;
+    const count = listMissingPhotos(visit).length;
     const isConfirmed = await requestConfirmation({
       title: t('visit.failedPhotos.title', { count }),
       message: t('visit.failedPhotos.message'),

@@ -12,7 +12,7 @@ export function VisitSavedScreen({ route, navigation }: StackScreenProps<'VisitS
   const queue = useVisitQueue();
   const queuedVisit = useQueuedVisits().find(({ id }) => id === visitId);
   const result = useVisitQueueState(({ results }) => results.find(({ visit }) => visit.id === visitId));
-  const isDiscarded = !queuedVisit && !result;
+  const isDiscarded = useVisitQueueState(({ isLoaded }) => isLoaded) && !queuedVisit && !result;
 
   useEffect(() => {
     if (isFocused && result && !result.isAcknowledged) queue.acknowledgeResult(visitId);

@@ -1,8 +1,6 @@
-import { getReferencePriceCents, isPriceOutlier, isUnusualFirstPrice } from '@drehpunkt/domain';
-import { useTranslation } from 'react-i18next';
+import { getReferencePriceCents, isPriceOutlier } from '@drehpunkt/domain';
 import { useMenuItems } from '../../../api/shops';
-import { requestConfirmation } from '../../../components/overlays/confirmationStore';
-import { useFormatters } from '../../../i18n/formatters';
+import { confirmUnusualPrice } from '../../../components/forms/confirmUnusualPrice';
 import type { VisitDetails } from '../../../sync/queuedVisit';
 import { useVisitShop } from './useVisitShop';
 
@@ -14,8 +12,6 @@ interface PriceCheck {
 }
 
 export function usePriceCheck(shopId: string): PriceCheck {
-  const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
   const shop = useVisitShop(shopId);
   const menuItems = useMenuItems(shopId).data;
 
@@ -29,14 +25,7 @@ export function usePriceCheck(shopId: string): PriceCheck {
       const referenceCents = getReferenceCents(visit);
       return visit.priceCents !== null && isPriceOutlier(visit.priceCents, referenceCents) ? referenceCents : null;
     },
-    async confirmPrice(visit) {
-      if (visit.priceCents === null || !isUnusualFirstPrice(visit.priceCents, getReferenceCents(visit))) return true;
-      return requestConfirmation({
-        title: t('visit.price.unusualTitle', { price: formatPrice(visit.priceCents) }),
-        message: t('visit.price.unusualMessage'),
-        confirmLabel: t('visit.price.unusualConfirm'),
-        cancelLabel: t('visit.price.correct'),
-      });
-    },
+    confirmPrice: async (visit) =>
+      visit.priceCents === null || confirmUnusualPrice(visit.priceCents, getReferenceCents(visit)),
   };
 }

@@ -1,0 +1,63 @@
+import { createShopFixture, createUserFixture, createVisitFixture } from '@drehpunkt/domain/test/fixtures';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { createVisitQueueStorage } from '../../../src/sync/visitQueueStorage';
+import { advanceTimers, renderApp } from '../../support/renderApp';
+
+export const PLAIN_RESPONSE = { earnedAchievementCodes: [], isPriceRefused: false };
+
+export function createPriceFixture(priceCents) {
+  return { priceCents, source: 'community', reportCount: 3, reportDate: '2027-01-05' };
+}
+
+/** Call it before rendering. */
+export function seedQueuedVisit(overrides = {}) {
+  const visit = { ...createVisitFixture(), mayBeCommitted: false, failure: null, ...overrides };
+  return createVisitQueueStorage(AsyncStorage).writeVisit(visit);
+}
+
+/** Renders a visit screen for alice, at a shop whose döner costs €7.00. */
+export async function renderVisitScreen({ shop = {}, documents = {}, callables = {}, ...options } = {}) {
+  const app = await renderApp({
+    route: 'LogVisit',
+    params: { shopId: 'shop-1', visitId: 'visit-1' },
+    currentUser: createUserFixture(),
+    documents: { 'shops/shop-1': createShopFixture({ price: createPriceFixture(700), ...shop }), ...documents },
+    callables: {
+      logVisit: () => PLAIN_RESPONSE,
+      updateVisit: () => PLAIN_RESPONSE,
+      deleteVisit: () => null,
+      ...callables,
+    },
+    ...options,
+  });
+
+  async function pressControl(role, name) {
+    await app.user.press(await screen.findByRole(role, { name }));
+    await advanceTimers();
+  }
+
+  function pressButton(name) {
+    return pressControl('button', name);
+  }
+
+  function selectOption(name) {
+    return pressControl('radio', name);
+  }
+
+  return {
+    ...app,
+    pressButton,
+    selectOption,
+    enterText: (label, text) => app.user.paste(screen.getByLabelText(label), text),
+    async rateVealDoner() {
+      for (const name of ['4 of 5 stars', 'Döner', 'Veal']) await selectOption(name);
+    },
+    async addPhoto(source = 'Choose from library') {
+      await pressButton('Add photo');
+      await pressButton(source);
+    },
+    listRequests: (callableName) =>
+      app.backend.callFunction.mock.calls.filter(([name]) => name === callableName).map(([, request]) => request),
+  };
+}
