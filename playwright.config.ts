@@ -2,9 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 import { PREVIEW_URL } from './dev/addresses';
 
+/** Prefers the headless shell, which starts no browser interface and so needs less CPU. */
 function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
+  const { stdout } = spawnSync('which', ['chromium-headless-shell', 'chromium'], { encoding: 'utf8' });
+  const executablePath = process.env.CHROMIUM_PATH ?? stdout.split('\n')[0];
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
 }

@@ -1,4 +1,5 @@
 import { createFirebaseBackend } from '@drehpunkt/app/src/api/firebaseBackend';
+import { catalogGeoSearch } from '@drehpunkt/app/src/catalog/search/catalogGeoSearch';
 import type { AppServices } from '@drehpunkt/app/src/services/appServices';
 import { browserLocalPersistence } from 'firebase/auth';
 import { LOOPBACK_HOST } from '../addresses';
@@ -13,6 +14,7 @@ import { createPreviewPushServices } from './push';
 
 export const previewServices: AppServices = {
   backend: createFirebaseBackend(connectEmulators(LOOPBACK_HOST, browserLocalPersistence)),
+  geoSearch: catalogGeoSearch,
   location: browserLocation,
   system: browserSystem,
   DateTimePicker: BrowserDateTimePicker,

@@ -10,7 +10,7 @@ export interface DemoUser {
   description: string;
 }
 
-function createDemoUser(name: string, description: string, role: Role = 'user'): DemoUser {
+export function createDemoUser(name: string, description: string, role: Role = 'user'): DemoUser {
   const login = name.toLowerCase();
   return {
     id: `demo-${login}`,

@@ -10,6 +10,8 @@ const IGNORED_CONSOLE_MESSAGES = [
   // Printed only by the web builds of React Navigation and @gorhom/bottom-sheet.
   /props\.pointerEvents is deprecated/,
   /could not find scrollable ref/,
+  // Chromium's software WebGL, under the preview map.
+  /GPU stall due to ReadPixels/,
   // The browser and Firestore log refused and offline requests, which tests cause on purpose.
   /Failed to load resource/,
   /@firebase\/firestore.*(transport errored|Could not reach)/s,

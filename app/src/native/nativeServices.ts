@@ -1,3 +1,4 @@
+import { catalogGeoSearch } from '../catalog/search/catalogGeoSearch';
 import type { AppServices } from '../services/appServices';
 import { createNativeAccountServices } from './account';
 import { nativeLocation } from './location';
@@ -9,6 +10,7 @@ import { nativeSystem } from './system';
 
 export function createNativeServices(): Omit<AppServices, 'backend' | 'reportError'> {
   return {
+    geoSearch: catalogGeoSearch,
     location: nativeLocation,
     system: nativeSystem,
     DateTimePicker: NativeDateTimePicker,

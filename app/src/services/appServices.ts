@@ -2,6 +2,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 import type { AccountServices } from './account';
 import type { Backend } from './backend';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { GeoSearch } from './geoSearch';
 import type { LocationService } from './location';
 import type { MapServices } from './map';
 import type { PhotoServices } from './photos';
@@ -11,6 +12,7 @@ import type { SystemService } from './system';
 /** Everything that an entry point supplies to the app. */
 export interface AppServices extends MapServices, PhotoServices, PushServices, AccountServices {
   backend: Backend;
+  geoSearch: GeoSearch;
   location: LocationService;
   system: SystemService;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { App } from '../../src/shell/App';
 import { createFakeAccountServices } from './fakeAccountServices';
 import { createFakeBackend } from './fakeBackend';
+import { createFakeGeoSearch } from './fakeGeoSearch';
 import { createFakeMapServices } from './fakeMapServices';
 import { createFakePhotoServices } from './fakePhotoServices';
 import { createFakePushServices } from './fakePushServices';
@@ -18,6 +19,7 @@ function FakeDateTimePicker(props) {
 function createFakeServices({ backend, position, isOnline }) {
   return {
     backend,
+    geoSearch: createFakeGeoSearch(),
     location: {
       getPermission: jest.fn(async () => (position ? 'granted' : 'denied')),
       requestPermission: jest.fn(async () => (position ? 'granted' : 'blocked')),

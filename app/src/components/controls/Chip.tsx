@@ -14,6 +14,7 @@ interface ChipProps extends Action {
   isSelected?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  accessibilityLabel?: string;
 }
 
 export function Chip({
@@ -23,6 +24,7 @@ export function Chip({
   isSelected = false,
   icon,
   trailingIcon,
+  accessibilityLabel,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const { system } = useServices();
@@ -37,6 +39,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={SPACING.xs}
       onPress={handlePress}

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SPACING } from '../../theme';
 import { Column } from './Column';
@@ -17,10 +21,18 @@ interface ScreenProps {
   /** `false` for content that scrolls and sets its margins itself, such as a list. */
   isScrollable?: boolean;
   onRefresh?: () => unknown;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, isScrollable = true, onRefresh, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  scrollRef,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
@@ -32,6 +44,7 @@ export function Screen({ header, footer, isScrollable = true, onRefresh, childre
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
