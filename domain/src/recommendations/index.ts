@@ -4,3 +4,4 @@ export * from './localPrices';
 export * from './nearbyShops';
 export * from './priceHistogram';
 export * from './recommendShops';
+export * from './shopOrder';

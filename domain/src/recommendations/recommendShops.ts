@@ -1,7 +1,8 @@
 import { getBerlinTime, MINUTE_MS, type Coordinates } from '../common';
 import { getOpenStatus, isOpenAt } from '../hours';
 import type { ShopSummary } from '../shops';
-import { findBestShop, findNearbyShops, type NearbyShop, type SortOrder } from './nearbyShops';
+import { findNearbyShops, type NearbyShop } from './nearbyShops';
+import { findBestShop, type SortOrder } from './shopOrder';
 
 export const MAX_WALKING_MINUTES = 20;
 const MIN_OPEN_MINUTES_AFTER_ARRIVAL = 10;

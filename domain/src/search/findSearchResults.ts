@@ -1,58 +1,81 @@
-import { computeDistanceMeters, type Coordinates } from '../common';
-import type { SearchEntry, SearchResult, SearchResultKind } from './searchEntries';
-import { getMatchLevel, parseSearchQuery } from './searchQuery';
+import { computeDistanceMeters, type Bounds, type Coordinates } from '../common';
+import type { SearchBlock } from './searchBlocks';
+import { SEARCH_RESULT_KINDS, type SearchResult, type SearchResultKind } from './searchEntries';
+import { getMatchLevel, getMinMatchLevel, parseSearchQuery, type SearchQuery } from './searchQuery';
 
 /** Each kind has its own limit, so that villages never crowd out the shops. */
 const RESULT_LIMITS: Record<SearchResultKind, number> = { town: 10, district: 4, postcode: 4, street: 4, shop: 20 };
 
-interface Match {
-  result: SearchResult;
+interface Rank {
   level: number;
   /** Orders the matches of one kind and level, lowest first. */
   sortKey: number;
 }
 
-function compareMatches(first: Match, second: Match): number {
+interface Match extends Rank {
+  result: SearchResult;
+}
+
+function compareRanks(first: Rank, second: Rank): number {
   return first.level - second.level || first.sortKey - second.sortKey;
 }
 
-/** Returns the best `limit` matches in order, each result once. */
-function mergeMatch(matches: Match[], match: Match, limit: number): Match[] {
+/** Keeps `matches` sorted, at most `limit` long, and free of duplicate results. */
+function insertMatch(matches: Match[], match: Match, limit: number): void {
   const duplicate = matches.find(({ result }) => result.id === match.result.id);
-  if (duplicate && compareMatches(duplicate, match) <= 0) return matches;
-  return [...matches.filter((other) => other !== duplicate), match].sort(compareMatches).slice(0, limit);
+  if (duplicate && compareRanks(duplicate, match) <= 0) return;
+  if (duplicate) matches.splice(matches.indexOf(duplicate), 1);
+
+  const index = matches.findIndex((other) => compareRanks(match, other) < 0);
+  matches.splice(index === -1 ? matches.length : index, 0, match);
+  matches.splice(limit);
+}
+
+function computeDistanceToBounds(origin: Coordinates, { south, west, north, east }: Bounds): number {
+  const lat = Math.min(Math.max(origin.lat, south), north);
+  const lng = Math.min(Math.max(origin.lng, west), east);
+  return computeDistanceMeters(origin, { lat, lng });
+}
+
+/** Matches of one level are ordered by their distance from `origin`, or by population without one. */
+function findBestMatches(blocks: SearchBlock[], query: SearchQuery, limit: number, origin?: Coordinates): Match[] {
+  const matches: Match[] = [];
+  function isWithinLimit(level: number, sortKey: number): boolean {
+    const lastMatch = matches[limit - 1];
+    return !lastMatch || level < lastMatch.level || (level === lastMatch.level && sortKey < lastMatch.sortKey);
+  }
+
+  // The nearest blocks fill `matches` first, after which most of the others can be skipped.
+  const sortedBlocks = blocks
+    .map((block) => ({
+      block,
+      minSortKey: origin ? computeDistanceToBounds(origin, block.bounds) : Number.MIN_SAFE_INTEGER,
+    }))
+    .sort((first, second) => first.minSortKey - second.minSortKey);
+
+  for (const { block, minSortKey } of sortedBlocks) {
+    const minLevel = getMinMatchLevel(block, query);
+    if (minLevel === null || !isWithinLimit(minLevel, minSortKey)) continue;
+
+    for (const entry of block.entries) {
+      const level = getMatchLevel(entry, query);
+      if (level === null || !isWithinLimit(level, minSortKey)) continue;
+
+      const sortKey = origin ? computeDistanceMeters(origin, entry.result.location) : -entry.population;
+      if (isWithinLimit(level, sortKey)) insertMatch(matches, { result: entry.result, level, sortKey }, limit);
+    }
+  }
+  return matches;
 }
 
 /** Exact matches come first, then larger towns, then whatever is nearer to `origin`. */
-export function findSearchResults(entries: readonly SearchEntry[], text: string, origin?: Coordinates): SearchResult[] {
+export function findSearchResults(blocks: readonly SearchBlock[], text: string, origin?: Coordinates): SearchResult[] {
   const query = parseSearchQuery(text);
   if (!query) return [];
 
-  const matchesByKind: Record<SearchResultKind, Match[]> = {
-    town: [],
-    district: [],
-    postcode: [],
-    street: [],
-    shop: [],
-  };
-  for (const entry of entries) {
-    const level = getMatchLevel(entry, query);
-    if (level === null) continue;
-
-    const { result } = entry;
-    const matches = matchesByKind[result.kind];
-    const limit = RESULT_LIMITS[result.kind];
-    const worstMatch = matches[limit - 1];
-    if (worstMatch && level > worstMatch.level) continue;
-
-    const sortKey =
-      origin && result.kind !== 'town' ? computeDistanceMeters(origin, result.location) : -entry.population;
-    if (worstMatch && level === worstMatch.level && sortKey >= worstMatch.sortKey) continue;
-    matchesByKind[result.kind] = mergeMatch(matches, { result, level, sortKey }, limit);
-  }
-
-  return Object.values(matchesByKind)
-    .flat()
-    .sort((first, second) => first.level - second.level)
-    .map(({ result }) => result);
+  const matches = SEARCH_RESULT_KINDS.flatMap((kind) => {
+    const blocksOfKind = blocks.filter((block) => block.kind === kind);
+    return findBestMatches(blocksOfKind, query, RESULT_LIMITS[kind], kind === 'town' ? undefined : origin);
+  });
+  return matches.sort((first, second) => first.level - second.level).map(({ result }) => result);
 }

@@ -1,3 +1,4 @@
 export * from './findSearchResults';
 export * from './normalizeSearchText';
+export * from './searchBlocks';
 export * from './searchEntries';

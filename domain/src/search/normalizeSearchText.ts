@@ -20,6 +20,7 @@ export function normalizeSearchText(text: string): string {
     .replaceAll('ß', 'ss')
     .replaceAll('ı', 'i')
     .replaceAll('kebap', 'kebab')
+    .replaceAll('sankt', 'st')
     .replace(SEPARATOR_PATTERN, ' ')
     .replace(STREET_SUFFIX_PATTERN, 'str')
     .replace(UMLAUT_DIGRAPH_PATTERN, '$1')

@@ -6,7 +6,9 @@ import { normalizeSearchText } from './normalizeSearchText';
 /** Matches `5`, `12 a` and `31-33` at the end, but not the number in `Straße des 17. Juni`. */
 const HOUSE_NUMBER_PATTERN = /[\s,]+\d+\s?[a-z]?(?:\s*[-–/,;+]\s*\d*\s?[a-z]?)*$/i;
 
-export type SearchResultKind = 'town' | 'district' | 'postcode' | 'street' | 'shop';
+/** In the order in which equally good matches are listed. */
+export const SEARCH_RESULT_KINDS = ['town', 'district', 'postcode', 'street', 'shop'] as const;
+export type SearchResultKind = (typeof SEARCH_RESULT_KINDS)[number];
 
 export interface SearchResult {
   kind: SearchResultKind;

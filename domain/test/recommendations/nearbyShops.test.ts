@@ -1,11 +1,26 @@
-import { computeLocalPrices, countPricesByBin, addDistances, sortShops } from '../../src';
+import { computeLocalPrices, countPricesByBin, listFirstShops } from '../../src';
 import { createShopAtDistance, ORIGIN } from './shopsAtDistance';
 
-function listSortedIds(shops, order) {
-  return sortShops(addDistances(shops, ORIGIN), order).map(({ shop }) => shop.id);
+function listSortedIds(shops, order, limit = 10) {
+  return listFirstShops(shops, ORIGIN, order, limit).map(({ shop }) => shop.id);
 }
 
-describe('sortShops', () => {
+describe('listFirstShops', () => {
+  it.each([
+    ['distance', ['100m', '200m']],
+    ['rating', ['300m', '100m']],
+    ['price', ['900000m', '100m']],
+  ])('keeps the first two by %s', (order, expected) => {
+    const shops = [
+      createShopAtDistance(900_000, { priceCents: 700 }),
+      createShopAtDistance(200),
+      createShopAtDistance(300, { ratingAvg: 4, ratingCount: 2 }),
+      createShopAtDistance(100),
+    ];
+
+    expect(listSortedIds(shops, order, 2)).toEqual(expected);
+  });
+
   it('sorts by distance, nearest first', () => {
     const shops = [900, 100, 400_000].map((distanceMeters) => createShopAtDistance(distanceMeters));
 

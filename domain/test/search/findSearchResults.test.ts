@@ -1,4 +1,10 @@
-import { createDistrictEntries, createShopEntries, createTownEntries, findSearchResults } from '../../src';
+import {
+  createDistrictEntries,
+  createSearchBlocks,
+  createShopEntries,
+  createTownEntries,
+  findSearchResults,
+} from '../../src';
 import { BERLIN, createShopSummaryFixture } from '../fixtures';
 
 const ORIGIN = { lat: 52.5, lng: 13.4 };
@@ -16,12 +22,21 @@ function indexShops(...shops) {
   return createShopEntries(shops.map((shop, index) => createShopSummaryFixture({ id: `shop-${index}`, ...shop })));
 }
 
+/** Puts each entry into a block of its own, so that every test also covers the skipping of blocks. */
+function findResults(entries, text) {
+  return findSearchResults(
+    entries.flatMap((entry) => createSearchBlocks([entry])),
+    text,
+    ORIGIN,
+  );
+}
+
 function findNames(entries, text) {
-  return findSearchResults(entries, text, ORIGIN).map((result) => result.name);
+  return findResults(entries, text).map((result) => result.name);
 }
 
 function findIds(entries, text) {
-  return findSearchResults(entries, text, ORIGIN).map((result) => result.id);
+  return findResults(entries, text).map((result) => result.id);
 }
 
 describe('towns', () => {
@@ -81,6 +96,15 @@ describe('shops', () => {
     expect(findIds(indexShops({ lat: 53 }, { lat: 52.5 }), 'kanal')).toEqual(['shop-1', 'shop-0']);
   });
 
+  it.each([
+    ['an exact name', { name: 'Kanal' }, { name: 'Kanal Grill' }],
+    ['a name', { name: 'Am Kanal' }, { name: 'Grill', street: 'Kanalweg' }],
+  ])('ranks %s far away above 25 weaker matches nearby', (_, distantShop, nearShop) => {
+    const entries = indexShops({ ...distantShop, lat: 48 }, ...Array(25).fill(nearShop));
+
+    expect(findResults(entries, 'kanal').find(({ kind }) => kind === 'shop').id).toBe('shop-0');
+  });
+
   it('ranks a town above a shop of the same name', () => {
     const entries = [...indexShops({ name: 'Soest' }), ...indexTowns({ name: 'Soest' })];
 
@@ -102,7 +126,7 @@ describe('addresses', () => {
     (text) => {
       const entries = [...indexShops({ street: 'Karl-Marx-Straße 5' }), ...indexShops({ street: 'Karl-Marx-Str. 7' })];
 
-      const streets = findSearchResults(entries, text, ORIGIN).filter((result) => result.kind === 'street');
+      const streets = findResults(entries, text).filter((result) => result.kind === 'street');
 
       expect(streets).toMatchObject([{ name: 'Karl-Marx-Straße' }]);
     },

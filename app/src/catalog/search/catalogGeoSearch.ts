@@ -1,39 +1,44 @@
 import {
   createDistrictEntries,
+  createSearchBlocks,
   createShopEntries,
   createTownEntries,
   findSearchResults,
   isWithinBounds,
-  type SearchEntry,
+  type SearchBlock,
 } from '@drehpunkt/domain';
 import { listDistricts, listTowns } from '@drehpunkt/domain/src/geography/towns';
 import germanTexts from '../../i18n/locales/de/common.json';
 import type { GeoSearch } from '../../services/geoSearch';
 import { listCachedShops, useOverrideStore } from '../cachedShops';
 import { useTileStore } from '../tileStore';
-import { loadSearchEntries } from './loadSearchEntries';
+import { loadSearchBlocks } from './loadSearchBlocks';
 
-function loadTownEntries(): Promise<SearchEntry[]> {
-  return loadSearchEntries(listTowns(), (towns) => createTownEntries(towns, germanTexts.states));
+function loadTownBlocks(): Promise<SearchBlock[]> {
+  return loadSearchBlocks(listTowns(), (towns) => createTownEntries(towns, germanTexts.states));
 }
 
-/** One list after the other, since concurrent lists would each add a batch to the same frame. */
-async function loadAllEntries(): Promise<SearchEntry[]> {
-  const townEntries = await loadTownEntries();
-  const entryLists = [await loadSearchEntries(listDistricts(), createDistrictEntries)];
+function omitResults(blocks: SearchBlock[], ids: Set<string>): SearchBlock[] {
+  return blocks.map((block) => ({ ...block, entries: block.entries.filter(({ result }) => !ids.has(result.id)) }));
+}
+
+/** Indexes one list after the other, since concurrent lists would each add a batch to the same frame. */
+async function loadAllBlocks(): Promise<SearchBlock[]> {
+  const blockLists = [await loadTownBlocks(), await loadSearchBlocks(listDistricts(), createDistrictEntries)];
 
   const { overrides } = useOverrideStore.getState();
   const overriddenIds = new Set(overrides.map(({ shop }) => shop.id));
   for (const tile of useTileStore.getState().loadedTiles) {
-    const entries = await loadSearchEntries(tile.shops, createShopEntries);
+    const blocks = await loadSearchBlocks(tile.shops, createShopEntries);
     const hasOverride = overrides.some(({ shop }) => isWithinBounds(shop, tile.bounds));
-    entryLists.push(hasOverride ? entries.filter(({ result }) => !overriddenIds.has(result.id)) : entries);
+    blockLists.push(hasOverride ? omitResults(blocks, overriddenIds) : blocks);
   }
-  return townEntries.concat(createShopEntries(listCachedShops([], overrides)), ...entryLists);
+  blockLists.push(createSearchBlocks(createShopEntries(listCachedShops([], overrides))));
+  return blockLists.flat();
 }
 
 /** Searches the bundled towns and districts, and the shops that the catalog has loaded. It needs no connection. */
 export const catalogGeoSearch: GeoSearch = {
-  searchAll: async (text, origin) => findSearchResults(await loadAllEntries(), text, origin),
-  searchTowns: async (text) => findSearchResults(await loadTownEntries(), text),
+  searchAll: async (text, origin) => findSearchResults(await loadAllBlocks(), text, origin),
+  searchTowns: async (text) => findSearchResults(await loadTownBlocks(), text),
 };

@@ -1,5 +1,5 @@
-import { addDistances, SORT_ORDERS, sortShops, type ShopSummary, type SortOrder } from '@drehpunkt/domain';
-import { useMemo, type ReactNode } from 'react';
+import { listFirstShops, SORT_ORDERS, type ShopSummary, type SortOrder } from '@drehpunkt/domain';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -9,6 +9,8 @@ import { ScreenList } from '../../../components/layout/ScreenList';
 import { MedianCard } from './MedianCard';
 import { ShopListItem } from './ShopListItem';
 import type { ListArea } from './useListArea';
+
+const PAGE_SIZE = 200;
 
 /** Outside the component, so that the order survives a switch to the map and back. */
 const useSortOrderStore = create<{ order: SortOrder }>()(() => ({ order: 'distance' }));
@@ -23,7 +25,8 @@ export function SortedShopList({ shops, area, onRefresh }: SortedShopListProps):
   const { t } = useTranslation();
   const { order } = useSortOrderStore();
   const { origin, isAroundUser, localPrices } = area;
-  const items = useMemo(() => sortShops(addDistances(shops, origin), order), [shops, origin, order]);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const items = useMemo(() => listFirstShops(shops, origin, order, limit), [shops, origin, order, limit]);
 
   const header = (
     <Column gap="md">
@@ -48,6 +51,8 @@ export function SortedShopList({ shops, area, onRefresh }: SortedShopListProps):
       renderItem={({ item }) => <ShopListItem {...item} medianCents={localPrices?.medianCents ?? null} />}
       separator="divider"
       ListHeaderComponent={header}
+      onEndReached={() => setLimit(items.length + PAGE_SIZE)}
+      onEndReachedThreshold={3}
       onRefresh={onRefresh}
     />
   );

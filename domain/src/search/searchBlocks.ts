@@ -1,0 +1,31 @@
+import type { Bounds } from '../common';
+import { computeEnclosingBounds } from '../viewport';
+import { SEARCH_RESULT_KINDS, type SearchEntry, type SearchResultKind } from './searchEntries';
+
+/** Entries of one kind, with a summary that lets a search skip all of them at once. */
+export interface SearchBlock {
+  kind: SearchResultKind;
+  entries: SearchEntry[];
+  bounds: Bounds;
+  /** These four join the entries' fields with line breaks; `compactNames` also starts and ends with one. */
+  compactNames: string;
+  compactTexts: string;
+  spacedNames: string;
+  spacedTexts: string;
+}
+
+export function createSearchBlocks(allEntries: readonly SearchEntry[]): SearchBlock[] {
+  return SEARCH_RESULT_KINDS.flatMap((kind) => {
+    const entries = allEntries.filter(({ result }) => result.kind === kind);
+    if (entries.length === 0) return [];
+    return {
+      kind,
+      entries,
+      bounds: computeEnclosingBounds(entries.map(({ result }) => result.location)),
+      compactNames: `\n${entries.map((entry) => entry.compactName).join('\n')}\n`,
+      compactTexts: entries.map((entry) => entry.compactText).join('\n'),
+      spacedNames: entries.map((entry) => entry.spacedName).join('\n'),
+      spacedTexts: entries.map((entry) => entry.spacedText).join('\n'),
+    };
+  });
+}
