@@ -25,7 +25,7 @@ export function SyncedVisitResult({ result }: { result: VisitResult }): ReactNod
 
   if (code) {
     return (
-      <AchievementCelebration key={code} codes={[code]} footer={footer}>
+      <AchievementCelebration key={code} code={code} footer={footer}>
         {factQuestions}
       </AchievementCelebration>
     );

@@ -1,0 +1,24 @@
+import { applyVisitToStats, createEmptyProfile, createEmptyUserStats, DAY_MS, summarizeStats } from '@drehpunkt/domain';
+import { createUserFixture, createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createVisitQueueStorage } from '../../../src/sync/visitQueueStorage';
+
+export const currentUser = createUserFixture();
+
+export function createPastVisit(ageDays, overrides = {}) {
+  return createVisitFixture({ id: `visit-${ageDays}`, visitedAtMs: NOW.getTime() - ageDays * DAY_MS, ...overrides });
+}
+
+/** Returns the documents of `visits` and of the profile that the server derives from them. */
+export function createProfileDocuments(visits, achievementCodes = []) {
+  const stats = visits.reduce((sum, visit) => applyVisitToStats(sum, visit, 1, NOW), createEmptyUserStats('alice'));
+  return {
+    'profiles/alice': { ...createEmptyProfile(currentUser), ...summarizeStats(stats), achievementCodes },
+    ...Object.fromEntries(visits.map((visit) => [`visits/${visit.id}`, visit])),
+  };
+}
+
+export function storeQueuedVisit(overrides = {}) {
+  const visit = { ...createVisitFixture({ id: 'queued-1' }), mayBeCommitted: false, failure: null, ...overrides };
+  return createVisitQueueStorage(AsyncStorage).writeVisit(visit);
+}
