@@ -1,3 +1,6 @@
 export function createFakeAccountServices() {
-  return {};
+  return {
+    operator: { name: 'Demo operator', address: 'Demo address', email: 'operator@demo.example' },
+    appVersion: '1.2.3',
+  };
 }

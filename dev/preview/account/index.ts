@@ -1,5 +1,9 @@
+import appPackage from '@drehpunkt/app/package.json';
 import type { AccountServices } from '@drehpunkt/app/src/services/account';
 
 export function createPreviewAccountServices(): AccountServices {
-  return {};
+  return {
+    operator: { name: 'Demo operator', address: 'Demo data, not a real address', email: 'operator@demo.example' },
+    appVersion: appPackage.version,
+  };
 }
