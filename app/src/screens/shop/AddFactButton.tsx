@@ -1,5 +1,7 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/controls/IconButton';
 import { TextButton } from '../../components/controls/TextButton';
 import { useOpenIssueReport } from '../../components/shops/useOpenIssueReport';
 import { useStackNavigation } from '../../routes';
@@ -14,7 +16,13 @@ const FORMS_BY_FACT = {
   sauces: { reason: 'facts', ownerRoute: 'OwnerFacts' },
 } as const;
 
-export function AddFactButton({ detail, fact }: { detail: ShopDetail; fact: keyof typeof FORMS_BY_FACT }): ReactNode {
+interface AddFactButtonProps {
+  detail: ShopDetail;
+  fact: keyof typeof FORMS_BY_FACT;
+  isIconOnly?: boolean;
+}
+
+export function AddFactButton({ detail, fact, isIconOnly }: AddFactButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const openIssueReport = useOpenIssueReport();
@@ -27,5 +35,6 @@ export function AddFactButton({ detail, fact }: { detail: ShopDetail; fact: keyo
     else openIssueReport({ kind: 'shop', shopId }, reason);
   }
 
-  return <TextButton label={t(`shop.add.${fact}`)} onPress={openForm} />;
+  const action = { label: t(`shop.add.${fact}`), onPress: openForm };
+  return isIconOnly ? <IconButton {...action} icon={Plus} color="accentText" /> : <TextButton {...action} />;
 }

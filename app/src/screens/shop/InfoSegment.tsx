@@ -1,20 +1,18 @@
 import Flag from 'lucide-react-native/icons/flag';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/display/AppText';
 import { Column } from '../../components/layout/Column';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
-import { Section } from '../../components/layout/Section';
 import { useOpenIssueReport } from '../../components/shops/useOpenIssueReport';
 import { useStackNavigation } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { useRequireSignIn } from '../../session/useRequireSignIn';
-import { AddFactButton } from './AddFactButton';
-import { formatAddress } from './formatAddress';
+import { SPACING } from '../../theme';
 import { ShopFacts } from './ShopFacts';
 import { ShopNews } from './ShopNews';
 import type { ShopDetail } from './useShopDetail';
@@ -25,17 +23,9 @@ export function InfoSegment({ detail }: { detail: ShopDetail }): ReactNode {
   const isImported = shop && Object.values(shop.factSources).includes('import');
 
   return (
-    <Column gap="xl">
+    <Column gap="lg" style={styles.segment}>
       <ShopNews shopId={summary.id} />
       <ShopFacts detail={detail} />
-      <Section
-        title={t('shop.info.address')}
-        trailing={!summary.street && <AddFactButton detail={detail} fact="address" />}
-      >
-        <ListCard>
-          <ListRow icon={MapPin} title={formatAddress(summary)} subtitle={t(`common.states.${summary.state}`)} />
-        </ListCard>
-      </Section>
       <ShopActions detail={detail} />
       {isImported && (
         <AppText variant="caption" color="textMuted" isCentered>
@@ -79,3 +69,7 @@ function ShopActions({ detail }: { detail: ShopDetail }): ReactNode {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  segment: { marginTop: SPACING.sm },
+});

@@ -1,22 +1,28 @@
 import { AMENITIES, type Amenity } from '@drehpunkt/domain';
 import Check from 'lucide-react-native/icons/check';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Drumstick from 'lucide-react-native/icons/drumstick';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/display/AppText';
 import { Tag } from '../../components/display/Tag';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
-import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { AMENITY_ICONS } from '../../components/shops/amenityIcons';
 import { AddFactButton } from './AddFactButton';
+import { formatAddress } from './formatAddress';
 import type { ShopDetail } from './useShopDetail';
 
 export function ShopFacts({ detail }: { detail: ShopDetail }): ReactNode {
   const { t } = useTranslation();
   const { summary } = detail;
   const hasUnknownAmenity = AMENITIES.some((amenity) => summary[amenity] === null);
+  const meats = summary.meats.map((meat) => t(`common.meats.${meat}`)).join(' · ');
+  const sauces = summary.sauces.map((sauce) => t(`common.sauces.${sauce}`)).join(' · ');
 
   return (
     <>
@@ -30,8 +36,26 @@ export function ShopFacts({ detail }: { detail: ShopDetail }): ReactNode {
           ))}
         </ListCard>
       </Section>
-      <TagSection detail={detail} fact="meats" labels={summary.meats.map((meat) => t(`common.meats.${meat}`))} />
-      <TagSection detail={detail} fact="sauces" labels={summary.sauces.map((sauce) => t(`common.sauces.${sauce}`))} />
+      <ListCard>
+        <ListRow
+          icon={Drumstick}
+          title={t('common.groups.meats')}
+          subtitle={meats || t('shop.info.unknown')}
+          trailing={!meats && <AddFactButton detail={detail} fact="meats" isIconOnly />}
+        />
+        <ListRow
+          icon={Droplets}
+          title={t('common.groups.sauces')}
+          subtitle={sauces || t('shop.info.unknown')}
+          trailing={!sauces && <AddFactButton detail={detail} fact="sauces" isIconOnly />}
+        />
+        <ListRow
+          icon={MapPin}
+          title={t('shop.info.address')}
+          subtitle={formatAddress(summary)}
+          trailing={!summary.street && <AddFactButton detail={detail} fact="address" isIconOnly />}
+        />
+      </ListCard>
     </>
   );
 }
@@ -54,36 +78,16 @@ function AmenityRow({ detail, amenity }: { detail: ShopDetail; amenity: Amenity 
 
 function AmenityValue({ value }: { value: boolean | null }): ReactNode {
   const { t } = useTranslation();
-  if (value === null) return <UnknownText />;
+  if (value === null) {
+    return (
+      <AppText variant="caption" color="textMuted" style={styles.unknown}>
+        {t('shop.info.unknown')}
+      </AppText>
+    );
+  }
   return value ? <Tag tone="success" icon={Check} label={t('facts.yes')} /> : <Tag icon={X} label={t('facts.no')} />;
 }
 
-function TagSection({
-  detail,
-  fact,
-  labels,
-}: {
-  detail: ShopDetail;
-  fact: 'meats' | 'sauces';
-  labels: string[];
-}): ReactNode {
-  const { t } = useTranslation();
-  const isUnknown = labels.length === 0;
-
-  return (
-    <Section title={t(`common.groups.${fact}`)} trailing={isUnknown && <AddFactButton detail={detail} fact={fact} />}>
-      <Row gap="sm" isWrapping>
-        {isUnknown ? <UnknownText /> : labels.map((label) => <Tag key={label} label={label} />)}
-      </Row>
-    </Section>
-  );
-}
-
-function UnknownText(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <AppText variant="caption" color="textMuted">
-      {t('shop.info.unknown')}
-    </AppText>
-  );
-}
+const styles = StyleSheet.create({
+  unknown: { maxWidth: '40%' },
+});
