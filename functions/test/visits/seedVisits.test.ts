@@ -1,9 +1,8 @@
-import { getCurrentStreakWeeks } from '@drehpunkt/domain';
 import { NOW } from '@drehpunkt/domain/test/fixtures';
 import { seedUsers } from '../../../dev/seed/seedUsers';
 import { seedVisits } from '../../../dev/seed/seedVisits';
 import { generateFeaturedShops } from '../../../dev/seed/shops/featuredShops';
-import { readCollection, readDocument } from '../support/documents';
+import { readCollection } from '../support/documents';
 import { createTestBackend } from '../support/testBackend';
 import { db } from '../support/testProject';
 import { expectShopToMatchVisits, expectUserToMatchVisits, readVisibleVisits } from './recomputation';
@@ -17,7 +16,7 @@ async function seedGeneratedShop({ shop, menuItems, priceReports }) {
 }
 
 it('seeds ratings, prices and stats that equal a recomputation from the demo visits', async () => {
-  const { context, mediaFiles } = createTestBackend();
+  const { context } = createTestBackend();
   await seedUsers(context);
   const shops = await Promise.all(generateFeaturedShops(1, NOW).map(seedGeneratedShop));
 
