@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { PhotoCollage } from '../../src/components/photos/PhotoCollage';
@@ -73,7 +73,9 @@ it('closes the viewer on the back button', () => {
 it('explains a photo that fails to load', () => {
   openViewer('Photo 1 of 5');
 
-  fireEvent(screen.getByLabelText('Photo 1 of 5'), 'error', { nativeEvent: { error: 'Status 404' } });
+  fireEvent(within(screen.getByLabelText('Photos')).getByLabelText('Photo 1 of 5'), 'error', {
+    nativeEvent: { error: 'Status 404' },
+  });
 
   expect(screen.getByText('This photo didn’t load.')).toBeVisible();
 });

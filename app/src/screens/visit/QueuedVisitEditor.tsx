@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +37,7 @@ export function QueuedVisitEditor({ visit }: { visit: QueuedVisit }): ReactNode 
 /** For a queued visit that the server may already have. */
 export function SyncingVisitNotice({ visit }: { visit: QueuedVisit }): ReactNode {
   const { t } = useTranslation();
-  const queue = useVisitQueue();
+  const retry = useMutation({ mutationFn: useVisitQueue().retryVisit, onError: showErrorToast });
 
   return (
     <Screen header={<StackHeader title={visit.shopName} dismissal="close" />}>
@@ -46,7 +47,7 @@ export function SyncingVisitNotice({ visit }: { visit: QueuedVisit }): ReactNode
         title={t('visit.edit.syncingTitle')}
         message={t('visit.edit.syncingMessage')}
       >
-        <Button label={t('common.actions.retry')} onPress={() => queue.retryVisit(visit.id).catch(showErrorToast)} />
+        <Button label={t('common.actions.retry')} isLoading={retry.isPending} onPress={() => retry.mutate(visit.id)} />
       </EmptyState>
     </Screen>
   );

@@ -1,18 +1,12 @@
 import { LIMITS } from '@drehpunkt/domain';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../../api/deviceState';
-import { Button } from '../../../components/controls/Button';
-import { AppText } from '../../../components/display/AppText';
-import { Banner } from '../../../components/display/Banner';
 import { FormPriceField } from '../../../components/forms/FormPriceField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
-import { ErrorBanner } from '../../../components/states/ErrorBanner';
 import { useStackNavigation } from '../../../routes';
 import { getSyncStatus } from '../../../sync/queuedVisit';
 import { DeleteVisitButton, type VisitDeletion } from './DeleteVisitButton';
@@ -21,7 +15,9 @@ import { FailedPhotosSheet } from './FailedPhotosSheet';
 import { PhotosField } from './PhotosField';
 import { PriceOutlierNotice } from './PriceOutlierNotice';
 import { StarsField } from './StarsField';
+import { useScrollToError } from './useScrollToError';
 import { useVisitForm, type VisitFormOptions } from './useVisitForm';
+import { VisitFormFooter } from './VisitFormFooter';
 import { VisitTimeField } from './VisitTimeField';
 
 interface VisitFormProps extends VisitFormOptions {
@@ -33,9 +29,9 @@ interface VisitFormProps extends VisitFormOptions {
 export function VisitForm({ shopName, deletion, ...options }: VisitFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isOnline = useIsOnline();
   const form = useVisitForm(options);
   const { control, photos } = form;
+  const { scrollRef, handlePriceRowLayout } = useScrollToError(form);
   const isQueued = options.target === 'queue';
   // Each correction remounts the price field, which gives it the focus.
   const [correctionCount, setCorrectionCount] = useState(0);
@@ -50,31 +46,15 @@ export function VisitForm({ shopName, deletion, ...options }: VisitFormProps): R
     navigation.goBack();
   }
 
-  const footer = (
-    <>
-      <ErrorBanner error={form.saveError} />
-      {form.hasFieldErrors && (
-        <AppText variant="caption" color="danger" isCentered>
-          {t('visit.form.checkFields')}
-        </AppText>
-      )}
-      <Button
-        label={t('visit.form.submit')}
-        isLoading={form.isSaving}
-        isDisabled={photos.picker.isImporting}
-        onPress={form.submitForm}
-      />
-    </>
-  );
-
   return (
-    <Screen header={<StackHeader title={shopName} dismissal="close" />} footer={footer}>
-      {isQueued && !isOnline && (
-        <Banner icon={WifiOff} title={t('common.offline.title')} message={t('visit.form.offline')} />
-      )}
+    <Screen
+      scrollRef={scrollRef}
+      header={<StackHeader title={shopName} dismissal="close" />}
+      footer={<VisitFormFooter form={form} isQueued={isQueued} />}
+    >
       <StarsField control={control} />
       <DishField control={control} shopId={options.shopId} />
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align="flex-start" onLayout={handlePriceRowLayout}>
         <Column isFlexible>
           <FormPriceField
             key={correctionCount}

@@ -25,11 +25,12 @@ export interface VisitFormOptions {
 
 export type FailedPhotosChoice = 'keep' | 'omit' | 'cancel';
 
-interface VisitFormState {
+export interface VisitFormState {
   control: Control<VisitFormValues>;
   photos: VisitPhotos;
   isSaving: boolean;
-  hasFieldErrors: boolean;
+  /** The fields that stopped the last refused submission; a new array each time. */
+  refusedFieldNames: string[];
   saveError: Error | null;
   /** The shop's price while the entered one is refused as an outlier. */
   conflictingPriceCents: number | null;
@@ -51,14 +52,19 @@ export function useVisitForm(options: VisitFormOptions): VisitFormState {
   });
   const photos = useVisitPhotos(initialPhotos);
   const priceCheck = usePriceCheck(shopId);
-  const { allowExit } = useDiscardConfirmation(formState.isDirty || photos.hasChanges);
   const [referenceCents, setReferenceCents] = useState<number | null>(null);
   const [pendingDetails, setPendingDetails] = useState<VisitDetails | null>(null);
+  const [refusedFieldNames, setRefusedFieldNames] = useState<string[]>([]);
+
+  function refuseFields(fieldNames: string[]): void {
+    system.triggerHaptic('error');
+    setRefusedFieldNames(fieldNames);
+  }
 
   function refusePrice(conflictingPriceCents: number): void {
     setReferenceCents(conflictingPriceCents);
     setError('priceText', { message: 'price-outlier' });
-    system.triggerHaptic('error');
+    refuseFields(['priceText']);
   }
 
   const saving = useMutation({
@@ -68,6 +74,9 @@ export function useVisitForm(options: VisitFormOptions): VisitFormState {
         localPhotos: drafts.map(({ fileName, uploadId, photoId }) => ({ fileName, uploadId, photoId })),
       }),
   });
+  // The queue already holds the visit while the form waits for the server.
+  const isEnqueued = target === 'queue' && saving.isPending;
+  const { allowExit } = useDiscardConfirmation((formState.isDirty || photos.hasChanges) && !isEnqueued);
 
   function saveDetails(details: VisitDetails, drafts: QueuedPhoto[]): void {
     saving.mutate({ details, drafts }, { onSuccess: handleSuccess, onError: handleError });
@@ -99,7 +108,7 @@ export function useVisitForm(options: VisitFormOptions): VisitFormState {
 
   function submitForm(): void {
     Keyboard.dismiss();
-    void handleSubmit(submitValues, () => system.triggerHaptic('error'))();
+    void handleSubmit(submitValues, (errors) => refuseFields(Object.keys(errors)))();
   }
 
   function clearPrice(): void {
@@ -110,7 +119,7 @@ export function useVisitForm(options: VisitFormOptions): VisitFormState {
     control,
     photos,
     isSaving: saving.isPending || saving.isSuccess,
-    hasFieldErrors: Object.keys(formState.errors).length > 0,
+    refusedFieldNames,
     saveError: getErrorCode(saving.error) === 'price-outlier' ? null : saving.error,
     conflictingPriceCents: formState.errors.priceText?.message === 'price-outlier' ? referenceCents : null,
     isAwaitingPhotoChoice: pendingDetails !== null,
