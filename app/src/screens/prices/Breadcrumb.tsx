@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { Icon } from '../../components/display/Icon';
 import { Row } from '../../components/layout/Row';
@@ -14,24 +14,32 @@ interface BreadcrumbProps extends AreaPath {
 
 export function Breadcrumb({ ancestors, current, onOpenArea }: BreadcrumbProps): ReactNode {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+
   return (
-    <Row role="radiogroup" aria-label={t('prices.levels.label')} isFlexible isWrapping style={styles.breadcrumb}>
-      {[...ancestors, current].map((link) => (
-        <Row key={link.id} gap="xs" style={styles.link}>
-          <Chip
-            role="radio"
-            isSelected={link === current}
-            label={formatAreaName(t, link)}
-            onPress={() => onOpenArea(link.id)}
-          />
-          {link !== current && <Icon icon={ChevronRight} size={14} color="textMuted" />}
-        </Row>
-      ))}
-    </Row>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+    >
+      <Row role="radiogroup" aria-label={t('prices.levels.label')} gap="xs" style={styles.links}>
+        {[...ancestors, current].map((link) => (
+          <Fragment key={link.id}>
+            <Chip
+              role="radio"
+              isSelected={link === current}
+              label={formatAreaName(t, link)}
+              onPress={() => onOpenArea(link.id)}
+            />
+            {link !== current && <Icon icon={ChevronRight} size={14} color="textMuted" />}
+          </Fragment>
+        ))}
+      </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  breadcrumb: { columnGap: SPACING.xs, rowGap: SPACING.sm, paddingVertical: SPACING.xs },
-  link: { maxWidth: '100%' },
+  links: { paddingStart: SPACING.screen, paddingVertical: SPACING.xs },
 });

@@ -40,7 +40,7 @@ export function PricesHeader({ path, area, onOpenArea }: PricesHeaderProps): Rea
       <TabHeader overline={t('prices.title')} title={name}>
         {area && <IconButton icon={Share} label={t('common.actions.share')} onPress={() => shareArea(area)} />}
       </TabHeader>
-      <Row gap="sm" align="flex-start" style={styles.navigation}>
+      <Row gap="sm" style={styles.navigation}>
         <Breadcrumb {...path} onOpenArea={onOpenArea} />
         <CitySearch onOpenArea={onOpenArea} />
       </Row>
@@ -49,5 +49,5 @@ export function PricesHeader({ path, area, onOpenArea }: PricesHeaderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  navigation: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
+  navigation: { paddingEnd: SPACING.screen, paddingBottom: SPACING.xs },
 });

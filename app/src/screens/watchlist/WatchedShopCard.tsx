@@ -27,12 +27,13 @@ export function WatchedShopCard({ shop, priceChange, onRemove }: WatchedShopCard
   const offers = useOffers(shop.id).data;
 
   return (
-    <Touchable
-      accessibilityActions={[{ name: 'remove', label: t('watchlist.remove') }]}
-      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && onRemove()}
-      onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
-    >
-      <Card gap="sm" style={styles.card}>
+    <Card style={styles.card}>
+      <Touchable
+        accessibilityActions={[{ name: 'remove', label: t('watchlist.remove') }]}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && onRemove()}
+        onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
+        style={styles.content}
+      >
         <ShopRow
           shop={shop}
           distanceMeters={position && computeDistanceMeters(position, shop)}
@@ -41,8 +42,8 @@ export function WatchedShopCard({ shop, priceChange, onRemove }: WatchedShopCard
         {offers?.map((offer) => (
           <OfferBanner key={offer.id} offer={offer} />
         ))}
-      </Card>
-    </Touchable>
+      </Touchable>
+    </Card>
   );
 }
 
@@ -60,5 +61,6 @@ function PriceChangeTag({ deltaCents, date }: { deltaCents: number; date: string
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md },
+  card: { padding: 0 },
+  content: { gap: SPACING.sm, padding: SPACING.md },
 });

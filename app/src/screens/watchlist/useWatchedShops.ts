@@ -1,11 +1,4 @@
-import {
-  GERMANY_BOUNDS,
-  getErrorCode,
-  summarizeShop,
-  type Shop,
-  type ShopSummary,
-  type WatchItem,
-} from '@drehpunkt/domain';
+import { getErrorCode, summarizeShop, type Shop, type ShopSummary, type WatchItem } from '@drehpunkt/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -13,7 +6,8 @@ import { createShopKey } from '../../api/queryKeys';
 import type { QueryState } from '../../api/queryState';
 import type { ShopWithHours } from '../../api/shops';
 import { useLiveWatchItems, useWatchedShopQueries } from '../../api/watchlist';
-import { useShopsInBounds } from '../../catalog/useCatalog';
+import { listCachedShops, useOverrideStore } from '../../catalog/cachedShops';
+import { useTileStore } from '../../catalog/tileStore';
 import { useStoredWatchlist } from '../../session/watchlistStore';
 
 export interface WatchedShop {
@@ -33,11 +27,12 @@ function getShopStatus(query: UseQueryResult<ShopWithHours> | undefined): Watche
 }
 
 function useCachedSummaries(items: WatchItem[] | undefined): ShopSummary[] {
-  const { data: cachedShops } = useShopsInBounds(GERMANY_BOUNDS, false);
+  const tiles = useTileStore((state) => state.loadedTiles);
+  const overrides = useOverrideStore((state) => state.overrides);
   return useMemo(() => {
     const shopIds = new Set(items?.map((item) => item.shopId));
-    return cachedShops?.filter((shop) => shopIds.has(shop.id)) ?? [];
-  }, [cachedShops, items]);
+    return listCachedShops(tiles, overrides).filter((shop) => shopIds.has(shop.id));
+  }, [tiles, overrides, items]);
 }
 
 export function useWatchedShops(userId: string): QueryState<WatchedShop[]> {

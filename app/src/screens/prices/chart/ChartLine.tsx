@@ -5,8 +5,8 @@ import { useTheme } from '../../../theme';
 import type { ChartScale, LineSegment } from './chartLayout';
 
 export const PLOT_HEIGHT = 120;
-/** The space that LineChart adds above its highest value. */
-const LINE_CHART_TOP_PADDING = 10;
+/** LineChart draws its baseline this far above the bottom of its `height`. */
+const BASELINE_OFFSET = 1;
 
 interface ChartLineProps {
   segment: LineSegment;
@@ -33,7 +33,11 @@ export function ChartLine({ segment, scale, monthWidth, selectedIndex }: ChartLi
 
   // The box has exactly LineChart's own width, because the line is mirrored around the centre of that width.
   return (
-    <View aria-hidden style={[styles.box, { start: startIndex * monthWidth, width: (data.length + 0.5) * monthWidth }]}>
+    <View
+      aria-hidden
+      testID="chart-line"
+      style={[styles.box, { start: startIndex * monthWidth, width: (data.length + 0.5) * monthWidth }]}
+    >
       <LineChart
         data={data}
         height={PLOT_HEIGHT}
@@ -60,5 +64,5 @@ export function ChartLine({ segment, scale, monthWidth, selectedIndex }: ChartLi
 }
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute', top: -LINE_CHART_TOP_PADDING, pointerEvents: 'none' },
+  box: { position: 'absolute', top: BASELINE_OFFSET, pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import type { RankingEntry, StateCode } from '@drehpunkt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/display/AppText';
@@ -9,10 +10,12 @@ import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../i18n/formatters';
 import { createStylesHook, RADII, SPACING, useTheme } from '../../../theme';
-import { createStatePaths, getLabelOffset, MAP_HEIGHT, MAP_WIDTH } from './stateShapes';
+import { createStateShapes, findStateAt, getLabelOffset, MAP_HEIGHT, MAP_WIDTH } from './stateShapes';
 
 /** From the cheapest state to the dearest. */
 const SHADE_OPACITIES = [0.22, 0.4, 0.6, 0.8, 1];
+/** A touch that moves further scrolls the list. */
+const MAX_TAP_DISTANCE = 10;
 
 interface StateMapProps {
   ranking: RankingEntry[];
@@ -32,12 +35,19 @@ export function StateMap({ ranking, onOpenArea }: StateMapProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const [statePaths] = useState(createStatePaths);
+  const [shapes] = useState(createStateShapes);
   const [mapWidth, setMapWidth] = useState(MAP_WIDTH);
-  const states = statePaths.map(({ state, path }) => {
+  const states = shapes.map(({ state, path }) => {
     const priceCents = ranking.find((entry) => entry.id === state)?.priceCents ?? null;
     return { state, path, priceCents };
   });
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart((point) => {
+      const state = findStateAt(shapes, point, mapWidth);
+      if (state) onOpenArea(state);
+    });
 
   return (
     <Card gap="sm">
@@ -45,22 +55,23 @@ export function StateMap({ ranking, onOpenArea }: StateMapProps): ReactNode {
         {t('prices.map.title')}
       </AppText>
       <View style={styles.map} onLayout={(event) => setMapWidth(event.nativeEvent.layout.width)}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${MAP_WIDTH} ${MAP_HEIGHT}`}>
-            {states.map(({ state, path, priceCents }) => (
-              <Path
-                key={state}
-                d={path}
-                fillRule="evenodd"
-                fill={priceCents === null ? colors.border : colors.accent}
-                fillOpacity={priceCents === null ? 1 : getShadeOpacity(priceCents, ranking)}
-                stroke={colors.surface}
-                strokeLinejoin="round"
-                onPress={() => onOpenArea(state)}
-              />
-            ))}
-          </Svg>
-        </View>
+        <GestureDetector gesture={tapGesture}>
+          <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill}>
+            <Svg width="100%" height="100%" viewBox={`0 0 ${MAP_WIDTH} ${MAP_HEIGHT}`}>
+              {states.map(({ state, path, priceCents }) => (
+                <Path
+                  key={state}
+                  d={path}
+                  fillRule="evenodd"
+                  fill={priceCents === null ? colors.border : colors.accent}
+                  fillOpacity={priceCents === null ? 1 : getShadeOpacity(priceCents, ranking)}
+                  stroke={colors.surface}
+                  strokeLinejoin="round"
+                />
+              ))}
+            </Svg>
+          </View>
+        </GestureDetector>
         {states.map(({ state, priceCents }) => (
           <StateLabel
             key={state}

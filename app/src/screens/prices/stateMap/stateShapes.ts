@@ -13,13 +13,13 @@ const LABEL_POSITIONS: Record<StateCode, Coordinates> = {
   'DE-SH': { lat: 54.3, lng: 9.6 },
   'DE-HH': { lat: 53.55, lng: 10.05 },
   'DE-NI': { lat: 52.45, lng: 9.8 },
-  'DE-HB': { lat: 53.1, lng: 8.5 },
+  'DE-HB': { lat: 53.07, lng: 8.78 },
   'DE-NW': { lat: 51.4, lng: 7.4 },
   'DE-HE': { lat: 50.6, lng: 9.0 },
   'DE-RP': { lat: 50.05, lng: 7.25 },
   'DE-BW': { lat: 48.5, lng: 9.05 },
   'DE-BY': { lat: 48.95, lng: 11.6 },
-  'DE-SL': { lat: 49.3, lng: 6.75 },
+  'DE-SL': { lat: 49.33, lng: 6.85 },
   'DE-BE': { lat: 52.55, lng: 13.4 },
   'DE-BB': { lat: 51.87, lng: 13.85 },
   'DE-MV': { lat: 53.8, lng: 12.6 },
@@ -28,27 +28,59 @@ const LABEL_POSITIONS: Record<StateCode, Coordinates> = {
   'DE-TH': { lat: 50.9, lng: 11.05 },
 };
 
-function projectPosition({ lat, lng }: Coordinates): { x: number; y: number } {
+interface Point {
+  x: number;
+  y: number;
+}
+
+export interface StateShape {
+  state: StateCode;
+  /** Outer rings and holes alike, in SVG units. */
+  rings: Point[][];
+  path: string;
+}
+
+function projectPosition({ lat, lng }: Coordinates): Point {
   return {
     x: (lng - GERMANY_BOUNDS.west) * UNITS_PER_LONGITUDE_DEGREE,
     y: (GERMANY_BOUNDS.north - lat) * UNITS_PER_LATITUDE_DEGREE,
   };
 }
 
-function createRingPath(ring: number[][]): string {
-  const points = ring.map(([lng = 0, lat = 0]) => projectPosition({ lat, lng }));
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+function formatRingPath(ring: Point[]): string {
+  return `M${ring.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
 }
 
-export function createStatePaths(): { state: StateCode; path: string }[] {
-  return STATE_OUTLINES.features.map(({ properties, geometry }) => ({
-    state: properties.state,
-    path: geometry.coordinates.flat().map(createRingPath).join(''),
-  }));
+export function createStateShapes(): StateShape[] {
+  return STATE_OUTLINES.features.map(({ properties, geometry }) => {
+    const rings = geometry.coordinates
+      .flat()
+      .map((ring) => ring.map(([lng = 0, lat = 0]) => projectPosition({ lat, lng })));
+    return { state: properties.state, rings, path: rings.map(formatRingPath).join('') };
+  });
+}
+
+/** Counts the edges of the closed `ring` that a ray from the point to the right crosses. */
+function countRayCrossings(ring: Point[], { x, y }: Point): number {
+  return ring.filter((start, index) => {
+    const end = ring[index + 1];
+    if (!end || start.y > y === end.y > y) return false;
+    return x < start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
+  }).length;
+}
+
+/** `point` is in points from the top left corner of a map drawn `mapWidth` points wide. Uses the even-odd rule. */
+export function findStateAt(shapes: StateShape[], point: Point, mapWidth: number): StateCode | undefined {
+  const scale = MAP_WIDTH / mapWidth;
+  const svgPoint = { x: point.x * scale, y: point.y * scale };
+  const shape = shapes.find(
+    ({ rings }) => rings.reduce((count, ring) => count + countRayCrossings(ring, svgPoint), 0) % 2 === 1,
+  );
+  return shape?.state;
 }
 
 /** Returns the offset from the centre of a map drawn `mapWidth` points wide. */
-export function getLabelOffset(state: StateCode, mapWidth: number): { x: number; y: number } {
+export function getLabelOffset(state: StateCode, mapWidth: number): Point {
   const { x, y } = projectPosition(LABEL_POSITIONS[state]);
   const scale = mapWidth / MAP_WIDTH;
   return { x: (x - MAP_WIDTH / 2) * scale, y: (y - MAP_HEIGHT / 2) * scale };
