@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { AppText } from '../display/AppText';
@@ -6,18 +6,19 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { PhotoButton } from './PhotoButton';
 import { PhotoScrim } from './PhotoScrim';
-import { PhotoViewer, type PhotoListProps } from './PhotoViewer';
+import type { PhotoListProps } from './PhotoViewer';
+import { usePhotoViewer } from './usePhotoViewer';
 
 const VISIBLE_PHOTO_COUNT = 3;
 
 /** One large photo with up to two small ones beside it; each opens the viewer. */
 export function PhotoCollage({ photoIds, onReport }: PhotoListProps): ReactNode {
   const { formatCount } = useFormatters();
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { openViewer, viewer } = usePhotoViewer({ photoIds, onReport });
   if (photoIds.length === 0) return null;
 
   const overflowCount = photoIds.length - VISIBLE_PHOTO_COUNT;
-  const buttonProps = { photoIds, onPress: setOpenIndex };
+  const buttonProps = { photoIds, onPress: openViewer };
   return (
     <Row gap="sm" align="stretch" style={styles.collage}>
       <PhotoButton {...buttonProps} index={0} size="full" style={styles.large} />
@@ -33,14 +34,7 @@ export function PhotoCollage({ photoIds, onReport }: PhotoListProps): ReactNode 
           </PhotoButton>
         </Column>
       )}
-      {openIndex !== null && (
-        <PhotoViewer
-          photoIds={photoIds}
-          initialIndex={openIndex}
-          onReport={onReport}
-          onClose={() => setOpenIndex(null)}
-        />
-      )}
+      {viewer}
     </Row>
   );
 }

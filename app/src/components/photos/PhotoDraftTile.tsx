@@ -2,9 +2,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/deviceState';
-import { createStylesHook, RADII, SPACING } from '../../theme';
+import { COLORS, createStylesHook, RADII, SPACING } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
@@ -37,6 +37,7 @@ function UploadStatus({ photo, label, onRetry }: UploadStatusProps): ReactNode {
   if (isPhotoUploading(photo)) {
     return (
       <PhotoScrim>
+        <ActivityIndicator aria-hidden color={COLORS.dark.textPrimary} />
         <View style={styles.progress}>
           <ProgressBar fraction={photo.uploadedFraction} label={t('photos.uploadingLabel', { photo: label })} />
         </View>
@@ -63,7 +64,15 @@ function UploadStatus({ photo, label, onRetry }: UploadStatusProps): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  progress: { width: '75%' },
+  progress: {
+    position: 'absolute',
+    start: SPACING.sm,
+    end: SPACING.sm,
+    bottom: SPACING.sm,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: COLORS.dark.textPrimary,
+  },
   pendingBadge: {
     position: 'absolute',
     start: SPACING.xs,

@@ -1,12 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../layout/Row';
 import { PhotoButton } from './PhotoButton';
-import { PhotoViewer, type PhotoListProps } from './PhotoViewer';
+import type { PhotoListProps } from './PhotoViewer';
+import { usePhotoViewer } from './usePhotoViewer';
 
 /** A row of thumbnails that open the viewer. They shrink so that the five photos of a visit fit. */
 export function PhotoStrip({ photoIds, onReport }: PhotoListProps): ReactNode {
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { openViewer, viewer } = usePhotoViewer({ photoIds, onReport });
   if (photoIds.length === 0) return null;
 
   return (
@@ -17,18 +18,11 @@ export function PhotoStrip({ photoIds, onReport }: PhotoListProps): ReactNode {
           photoIds={photoIds}
           index={index}
           size="thumbnail"
-          onPress={setOpenIndex}
+          onPress={openViewer}
           style={styles.thumbnail}
         />
       ))}
-      {openIndex !== null && (
-        <PhotoViewer
-          photoIds={photoIds}
-          initialIndex={openIndex}
-          onReport={onReport}
-          onClose={() => setOpenIndex(null)}
-        />
-      )}
+      {viewer}
     </Row>
   );
 }
