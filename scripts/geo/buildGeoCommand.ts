@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { resolveArgumentPath, runCommand } from '../runCommand';
@@ -19,7 +19,10 @@ function serializeAsAscii(data: object): string {
 async function writeGeneratedFile(basePath: string, content: object | string): Promise<void> {
   const filePath = `${basePath}.generated.json`;
   const json = `${JSON.stringify(content)}\n`;
-  await writeFile(path.join(ROOT_DIRECTORY, filePath), json);
+  const absolutePath = path.join(ROOT_DIRECTORY, filePath);
+  // Renaming is atomic, so an interrupted run leaves no truncated file.
+  await writeFile(`${absolutePath}.tmp`, json);
+  await rename(`${absolutePath}.tmp`, absolutePath);
   console.log(`${filePath}: ${Math.round(Buffer.byteLength(json) / 1000)} KB`);
 }
 

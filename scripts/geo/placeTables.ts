@@ -13,17 +13,15 @@ function sortByPopulation<Place extends { population: number }>(places: Place[])
 
 /**
  * The position decides, because GeoNames knows mergers that are newer than the boundaries. Its key is used
- * only for the town itself and for its sections, whose rounded position can lie just across the border.
+ * only for the town itself, whose rounded position can lie just across the border.
  */
 function groupByMunicipality(settlements: Settlement[], areas: Area[]): Map<string, Settlement[]> {
   const findArea = whichPolygon({ type: 'FeatureCollection', features: areas });
   const namesByKey = new Map(areas.map(({ properties }) => [properties.AGS, properties.GEN]));
   const groups = new Map<string, Settlement[]>();
   for (const settlement of sortByPopulation(settlements)) {
-    const { muniSub = '', name, featureCode, loc } = settlement;
-    const keyedName = namesByKey.get(muniSub);
-    const hasUsableKey = keyedName !== undefined && (keyedName.startsWith(name) || featureCode === 'PPLX');
-    const key = hasUsableKey ? muniSub : findArea(loc.coordinates)?.AGS;
+    const { muniSub = '', name, loc } = settlement;
+    const key = namesByKey.get(muniSub)?.startsWith(name) ? muniSub : findArea(loc.coordinates)?.AGS;
     if (key) groups.set(key, [...(groups.get(key) ?? []), settlement]);
   }
   return groups;
@@ -78,9 +76,10 @@ export function buildPlaceTables(municipalities: Area[], settlements: Settlement
     const { AGS: municipalityKey, GEN: name } = area.properties;
     const townSettlements = settlementsByKey.get(municipalityKey) ?? [];
     const centre = findTownCentre(name, townSettlements);
-    const otherSettlements = townSettlements.filter((settlement) => settlement !== centre);
+    // A settlement that is larger than the town belongs to a neighbouring city and is misplaced in GeoNames.
+    const smallerSettlements = townSettlements.filter(({ population }) => population < (centre?.population ?? 0));
     towns.push(centre ? createSettlementRow(municipalityKey, name, centre) : createAreaRow(area));
-    districts.push(...createDistrictRows(area, otherSettlements));
+    districts.push(...createDistrictRows(area, smallerSettlements));
   }
   return { towns: encodePlaceTable(sortByPopulation(towns)), districts: encodePlaceTable(sortByPopulation(districts)) };
 }

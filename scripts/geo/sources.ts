@@ -24,7 +24,7 @@ type AreaEntry = Area | { type: 'FeatureCollection'; features: Area[] };
 export interface Settlement {
   name: string;
   country: string;
-  /** `PPLX` is a section of a town; `PPLC` and `PPLA*` are administrative seats. */
+  /** `PPLC` and `PPLA*` are administrative seats. */
   featureCode: string;
   population: number;
   /** The municipality key at the time of the GeoNames export. */

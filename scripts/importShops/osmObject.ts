@@ -22,9 +22,13 @@ export interface OsmObject {
   tags: Tags;
 }
 
+export function readOsmType(value: unknown): string {
+  return readString(value).trim().toLowerCase();
+}
+
 export function formatOsmId(type: unknown, id: unknown): string | null {
-  const isValid = OSM_TYPES.includes(readString(type)) && /^\d{1,16}$/.test(readString(id));
-  return isValid ? `${type}/${id}` : null;
+  const isValid = OSM_TYPES.includes(readOsmType(type)) && /^\d{1,16}$/.test(readString(id));
+  return isValid ? `${readOsmType(type)}/${id}` : null;
 }
 
 /** Normalizes Unicode and white space, and omits empty values. */

@@ -1,6 +1,14 @@
 import { computeEnclosingBounds, type Coordinates } from '@drehpunkt/domain';
 import { readArray, readObject, type JsonObject } from './json';
-import { computePosition, formatOsmId, OSM_TYPES, readPoints, readTags, type OsmObject } from './osmObject';
+import {
+  computePosition,
+  formatOsmId,
+  OSM_TYPES,
+  readOsmType,
+  readPoints,
+  readTags,
+  type OsmObject,
+} from './osmObject';
 
 /** The points that `out`, `out center`, `out bb` and `out geom` put on an element or on a relation member. */
 function listOwnPoints(element: JsonObject): Coordinates[] {
@@ -25,7 +33,7 @@ function collectPoints(elements: JsonObject[]): Map<string | null, Coordinates[]
   }
 
   for (const type of OSM_TYPES) {
-    for (const element of elements.filter((candidate) => candidate.type === type)) {
+    for (const element of elements.filter((candidate) => readOsmType(candidate.type) === type)) {
       const osmId = formatOsmId(type, element.id);
       const ownPoints = listOwnPoints(element);
       const points = ownPoints.length > 0 ? ownPoints : listReferencedPoints(element);
