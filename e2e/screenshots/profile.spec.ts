@@ -9,6 +9,13 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name }).last();
 }
 
+function waitForPhoto(page: Page) {
+  return page
+    .locator('img[src*="getPhoto"]')
+    .first()
+    .evaluate((image: HTMLImageElement) => image.decode());
+}
+
 captureAllVariants('profile', async ({ page, t, launchApp, saveScreenshot }) => {
   await launchApp({ userId: DEMO_USERS.deniz.id, path: '/profile' });
   await page.getByText(t('profile.chart.title')).waitFor();
@@ -22,6 +29,7 @@ captureAllVariants('profile', async ({ page, t, launchApp, saveScreenshot }) => 
     .getByRole('heading', { name: /20\d\d/ })
     .first()
     .waitFor();
+  await waitForPhoto(page);
   await saveScreenshot('profile-history');
   await getButton(page, t('common.actions.back')).click();
 
@@ -61,7 +69,7 @@ captureDefaultVariant('profile of a new user', async ({ page, t, launchApp, save
   await page.context().setOffline(false);
   await page.getByRole('heading', { name: t('profile.empty.title') }).waitFor();
   await saveScreenshot('profile-history-empty');
-  const avatar = await page.screenshot({ clip: { x: 105, y: 130, width: 180, height: 180 } });
+  const avatar = await page.screenshot({ clip: { x: 111, y: 218, width: 168, height: 168 } });
   await getButton(page, t('common.actions.back')).click();
 
   await getButton(page, user.handle).click();
@@ -78,7 +86,7 @@ captureDefaultVariant('profile of a new user', async ({ page, t, launchApp, save
   await page.getByLabel(t('auth.account.displayName')).fill('A display name that needs more than two lines');
   await getButton(page, t('common.actions.save')).click();
   await page.getByText(t('profile.edit.saved')).waitFor();
-  await page.locator('img[src*="getPhoto"]').evaluate((image: HTMLImageElement) => image.decode());
+  await waitForPhoto(page);
   await saveScreenshot('profile-edit-saved');
 });
 

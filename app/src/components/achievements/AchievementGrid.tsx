@@ -57,7 +57,14 @@ export function AchievementGrid({ userId, items }: AchievementGridProps): ReactN
           {row.map(renderCell)}
         </Row>
       ))}
-      {sheet && <AchievementSheet {...sheet} userId={userId} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {sheet && (
+        <AchievementSheet
+          key={sheet.progress.achievement.code}
+          {...sheet}
+          userId={userId}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
     </>
   );
 }

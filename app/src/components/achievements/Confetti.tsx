@@ -18,7 +18,7 @@ const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
     offsetX: Math.cos(angle) * (RADIUS_X.min + fraction * RADIUS_X.range),
     offsetY: Math.sin(angle) * (RADIUS_Y.min + fraction * RADIUS_Y.range),
     rotationDegrees: 180 + index * 47,
-    color: PIECE_COLORS[index % PIECE_COLORS.length],
+    color: PIECE_COLORS[Math.floor(fraction * PIECE_COLORS.length)],
   };
 });
 

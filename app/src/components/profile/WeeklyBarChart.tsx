@@ -83,5 +83,5 @@ function WeekLabel({ weekStart, visitCount }: WeeklyVisitCount): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: CHART_HEIGHT + SPACING.md, overflow: 'hidden' },
+  plot: { height: CHART_HEIGHT + SPACING.sm, marginTop: SPACING.xs, overflow: 'hidden' },
 });
