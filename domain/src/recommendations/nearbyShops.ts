@@ -1,6 +1,6 @@
 import { computeDistanceMeters, type Coordinates } from '../common';
 import type { ShopSummary } from '../shops';
-import { createBoundsAround, isWithinBounds } from '../viewport';
+import { createBoundsAround } from '../viewport';
 
 /** Bounds are computed on an ellipsoid and distances on a sphere, which differ by less than 1%. */
 const BOUNDS_MARGIN_FACTOR = 1.01;
@@ -16,9 +16,9 @@ export function findNearbyShops(
   origin: Coordinates,
   radiusMeters: number,
 ): NearbyShop[] {
-  const bounds = createBoundsAround(origin, radiusMeters * BOUNDS_MARGIN_FACTOR);
+  const { south, north } = createBoundsAround(origin, radiusMeters * BOUNDS_MARGIN_FACTOR);
   return shops
-    .filter((shop) => isWithinBounds(shop, bounds))
+    .filter(({ lat }) => lat >= south && lat <= north)
     .map((shop) => ({ shop, distanceMeters: computeDistanceMeters(origin, shop) }))
     .filter(({ distanceMeters }) => distanceMeters <= radiusMeters);
 }

@@ -44,7 +44,7 @@ export function parseSearchQuery(text: string): SearchQuery | null {
     compactText: normalizedText.replaceAll(' ', ''),
     isSingleWord: words.length === 1 && !houseNumber,
     isShort: normalizedText.length < MIN_INFIX_LENGTH,
-    houseNumberPattern: houseNumber ? new RegExp(` ${houseNumber}[a-z]? `) : null,
+    houseNumberPattern: houseNumber ? new RegExp(`[a-z ]${houseNumber}[a-z]? `) : null,
     includesWords: createIncludesAllPredicate(words),
     includesWordPrefixes: createIncludesAllPredicate(words.map((word) => ` ${word}`)),
   };

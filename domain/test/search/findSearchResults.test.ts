@@ -86,6 +86,7 @@ describe('shops', () => {
     ['dönerhaus', 'Döner Haus'],
     ['döner haus', 'Dönerhaus'],
     ['haus', 'Dönerhaus'],
+    ['prime166 berlin', 'Prime166'],
     ['kebap 4', 'Kebap 44'],
     ['kebap 44 berlin', 'Gemüse Kebap 44'],
   ])('matches %j with %j', (text, name) => {

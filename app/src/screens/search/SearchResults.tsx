@@ -1,6 +1,7 @@
 import type { SearchResult } from '@drehpunkt/domain';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { QueryState } from '../../api/queryState';
@@ -26,8 +27,16 @@ export function SearchResults({
   onSelect,
   ...state
 }: SearchStateProps & { onSelect: (result: SearchResult) => void }): ReactNode {
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  const bestResultId = state.query.data?.[0]?.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [bestResultId]);
+
   return (
     <ScreenList
+      ref={listRef}
       data={state.query.data}
       keyExtractor={({ kind, id }) => `${kind}/${id}`}
       renderItem={({ item }) => <SearchResultRow result={item} onSelect={onSelect} />}

@@ -22,14 +22,11 @@ it('names the reason for each shop', async () => {
   expect(screen.getByRole('button', { name: /CHEAPEST/ })).toHaveTextContent(/Cheap Grill/);
 });
 
-it.each(['About 5 min on foot', '€1.00 below the local median', '€1.00 above the local median'])(
-  'shows "%s"',
-  async (text) => {
-    await renderRecommendations([NEAR_SHOP, CHEAP_SHOP]);
+it.each(['About 5 min on foot', '€1.00 below median', '€1.00 above median'])('shows "%s"', async (text) => {
+  await renderRecommendations([NEAR_SHOP, CHEAP_SHOP]);
 
-    expect(screen.getByText(text)).toBeVisible();
-  },
-);
+  expect(screen.getByText(text)).toBeVisible();
+});
 
 it.each([
   [false, 1],

@@ -39,7 +39,7 @@ export function EmptyShopList({ shops }: { shops: CatalogShop[] }): ReactNode {
     <EmptyState artwork="plate" icon={MapPinOff} title={t('list.noShops.title')} message={t('list.noShops.message')}>
       <Button label={t('list.widenArea')} onPress={widenVisibleArea} />
       <Button
-        label={t('list.noShops.addShop')}
+        label={t('map.addShop')}
         variant="secondary"
         onPress={() => requireSignIn(() => navigation.navigate('AddShop', { position: getMapCenter() }))}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/formatters';
 
-/** Returns a text such as "€0.50 below the local median". */
+/** Returns a text such as "€0.50 below median". */
 export function useMedianComparison(differenceCents: number): string {
   const { t } = useTranslation();
   const price = useFormatters().formatPrice(Math.abs(differenceCents));

@@ -35,7 +35,7 @@ export function RecommendationCard({
 }: RecommendationCardProps): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();
-  const { shop, distanceMeters, walkingMinutes, reasons } = recommendation;
+  const { shop, walkingMinutes, reasons } = recommendation;
 
   return (
     <Card gap="sm" style={styles.card}>
@@ -43,7 +43,7 @@ export function RecommendationCard({
         <AppText variant="overline" color="accentText">
           {reasons.map((reason) => t(`recommendations.reasons.${reason}`)).join(' · ')}
         </AppText>
-        <ShopRow shop={shop} distanceMeters={distanceMeters} />
+        <ShopRow shop={shop} />
       </Touchable>
       <Row gap="sm" isWrapping>
         <Column style={styles.details}>
@@ -60,6 +60,7 @@ export function RecommendationCard({
           icon={Navigation}
           variant={isPrimary ? 'primary' : 'secondary'}
           isCompact
+          style={styles.button}
           onPress={() => system.openDirections(shop, shop.name).catch(showErrorToast)}
         />
       </Row>
@@ -89,7 +90,9 @@ function DetailLine({ icon, text, color = 'textSecondary' }: DetailLineProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.md },
+  card: { padding: SPACING.md },
   summary: { gap: SPACING.sm },
-  details: { flexGrow: 1, flexBasis: 110 },
+  // The details take the spare width of a shared line. On a narrow screen the button wraps and fills its own.
+  details: { flexGrow: 100, flexBasis: 160 },
+  button: { flexGrow: 1 },
 });
