@@ -1,6 +1,5 @@
 import {
   createBoundsAround,
-  GERMANY_BOUNDS,
   getBoundsCenter,
   type Bounds,
   type Coordinates,
@@ -10,8 +9,8 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 const SHOP_RADIUS_METERS = 250;
-/** Extended to the north, so that the search bar and the location banner cover Denmark and not Germany. */
-const OVERVIEW_BOUNDS: Bounds = { ...GERMANY_BOUNDS, north: GERMANY_BOUNDS.north + 1.8 };
+/** Germany with a margin, so that the location banner and the buttons cover only its neighbours. */
+const OVERVIEW_BOUNDS: Bounds = { south: 47.2, west: 4.5, north: 56.6, east: 16.4 };
 
 type MapMode = 'map' | 'list';
 

@@ -66,7 +66,12 @@ export function createPreviewMapStyle({ colors }: Theme, view: Bounds, zoom: num
       places: { type: 'geojson', data: createPlaceLabels(view, zoom) },
     },
     layers: [
-      { id: 'water', type: 'background', paint: { 'background-color': colors.mapWater } },
+      // The coastline is too coarse for street zoom, where it would put shops into the sea.
+      {
+        id: 'water',
+        type: 'background',
+        paint: { 'background-color': ['step', ['zoom'], colors.mapWater, GRID_MIN_ZOOM, colors.mapLand] },
+      },
       {
         id: 'land',
         type: 'fill',

@@ -5,6 +5,8 @@ import type { CatalogShop } from '../tiles';
 import { computeEnclosingBounds, createBoundsAround, getBoundsCenter } from './bounds';
 
 const MIN_CELL_SIZE_DP = 64;
+/** Up to this many shops each get a cell of their own, so that only overlapping pins hide their prices in a cluster. */
+const MAX_UNGROUPED_SHOP_COUNT = 100;
 /** cos(51°): on a Mercator map, cells with this ratio of degrees are square within 10% throughout Germany. */
 const CELL_ASPECT_RATIO = 0.63;
 /** Pins that are closer than this overlap even at street zoom. */
@@ -17,7 +19,7 @@ export interface ShopCell extends Coordinates {
   shops: ShopSummary[];
 }
 
-export interface Viewport {
+interface Viewport {
   bounds: Bounds;
   widthDp: number;
 }
@@ -29,6 +31,12 @@ export interface ShopGrid {
   matchCount: number;
   /** Shops in the viewport, whether they match or not. */
   shopCount: number;
+}
+
+interface CellSums {
+  latSum: number;
+  lngSum: number;
+  shops: ShopSummary[];
 }
 
 /** Cells are 64 to 128 dp wide. Their size is a power-of-two fraction of the globe, so a pan does not move them. */
@@ -48,7 +56,7 @@ export function buildShopGrid(shops: readonly CatalogShop[], viewport: Viewport,
   const gridEast = (Math.ceil(east / cellWidth) + 1) * cellWidth;
   const columnCount = Math.round((gridEast - gridWest) / cellWidth);
 
-  const sumsByCellIndex: { latSum: number; lngSum: number; shops: ShopSummary[] }[] = [];
+  const sumsByCellIndex: CellSums[] = [];
   let matchCount = 0;
   let shopCount = 0;
   for (const shop of shops) {
@@ -68,12 +76,17 @@ export function buildShopGrid(shops: readonly CatalogShop[], viewport: Viewport,
     sums.shops.push(shop);
   }
 
-  const cells = Object.values(sumsByCellIndex).map((sums) => ({
-    lat: sums.latSum / sums.shops.length,
-    lng: sums.lngSum / sums.shops.length,
-    shops: sums.shops,
+  return { cells: createCells(Object.values(sumsByCellIndex)), matchCount, shopCount };
+}
+
+function createCells(cellSums: CellSums[]): ShopCell[] {
+  const totalShopCount = cellSums.reduce((count, { shops }) => count + shops.length, 0);
+  if (totalShopCount <= MAX_UNGROUPED_SHOP_COUNT) return cellSums.flatMap(({ shops }) => shops.map(createShopCell));
+  return cellSums.map(({ latSum, lngSum, shops }) => ({
+    lat: latSum / shops.length,
+    lng: lngSum / shops.length,
+    shops,
   }));
-  return { cells, matchCount, shopCount };
 }
 
 export function createShopCell(shop: ShopSummary): ShopCell {

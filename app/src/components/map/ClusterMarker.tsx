@@ -1,10 +1,10 @@
 import type { ShopCell } from '@drehpunkt/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { getFormatters } from '../../i18n/formatters';
 import { useServices } from '../../services/appServices';
 import { createStylesHook, RADII, SIZES, useTheme } from '../../theme';
+import { formatClusterLabel } from './markerLabels';
 import { MARKER_Z_INDEXES } from './markerLayers';
 
 const FRAME_WIDTH_DP = 20;
@@ -26,7 +26,6 @@ function arePropsEqual(previous: ClusterMarkerProps, next: ClusterMarkerProps): 
 }
 
 export const ClusterMarker = memo(function ClusterMarker({ cell, onPress }: ClusterMarkerProps): ReactNode {
-  const { t } = useTranslation();
   const { MapMarker } = useServices();
   const { colorScheme, language } = useTheme();
   const styles = useStyles();
@@ -38,7 +37,7 @@ export const ClusterMarker = memo(function ClusterMarker({ cell, onPress }: Clus
       key={`${countText} ${colorScheme}`}
       lat={cell.lat}
       lng={cell.lng}
-      label={t('map.cluster', { count: cell.shops.length })}
+      label={formatClusterLabel(cell.shops.length, language)}
       widthDp={diameterDp}
       heightDp={diameterDp}
       anchor="center"

@@ -2,12 +2,12 @@ import { getOpenPredicate, type OpeningHours, type ShopSummary } from '@drehpunk
 import Moon from 'lucide-react-native/icons/moon';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useNow } from '../../catalog/useNow';
 import { getFormatters } from '../../i18n/formatters';
 import { useServices } from '../../services/appServices';
 import { createStylesHook, RADII, SIZES, useTheme } from '../../theme';
+import { formatShopLabel, type OpenState } from './markerLabels';
 import { MARKER_Z_INDEXES } from './markerLayers';
 
 const ICON_SIZE_DP = 13;
@@ -17,8 +17,6 @@ const CHARACTER_WIDTH_DP = 8;
 /** Padding and border on both sides. */
 const FRAME_WIDTH_DP = 18;
 const SELECTED_SCALE = 1.3;
-
-type OpenState = 'open' | 'closed' | 'unknown';
 
 function getOpenState(hours: OpeningHours, now: Date): OpenState {
   if (hours.intervals.length === 0) return 'unknown';
@@ -37,14 +35,11 @@ interface ShopMarkerProps {
 }
 
 export const ShopMarker = memo(function ShopMarker({ shop, isSelected, onPress }: ShopMarkerProps): ReactNode {
-  const { t } = useTranslation();
   const { MapMarker } = useServices();
   const { colors, colorScheme, language } = useTheme();
-  const { formatAmount, formatPrice } = getFormatters(language);
   const styles = useStyles();
   const openState = getOpenState(shop.hours, useNow());
-  const amount = shop.priceCents === null ? null : formatAmount(shop.priceCents);
-  const price = shop.priceCents === null ? t('common.shop.noPrice') : formatPrice(shop.priceCents);
+  const amount = shop.priceCents === null ? null : getFormatters(language).formatAmount(shop.priceCents);
   const width = computePinWidthDp(amount, openState);
   const fill = openState === 'open' ? styles.open : styles.inactive;
   const layer = openState === 'open' ? 'openShop' : 'inactiveShop';
@@ -54,7 +49,7 @@ export const ShopMarker = memo(function ShopMarker({ shop, isSelected, onPress }
       key={`${amount} ${openState} ${colorScheme}`}
       lat={shop.lat}
       lng={shop.lng}
-      label={`${shop.name}, ${price}, ${t(`common.hours.${openState}`)}`}
+      label={formatShopLabel(shop, openState, language)}
       widthDp={Math.max(SIZES.touchTarget, Math.ceil(isSelected ? width * SELECTED_SCALE : width))}
       heightDp={SIZES.touchTarget}
       anchor="bottom"

@@ -6,7 +6,8 @@ import { useServices } from '../../services/appServices';
 import { createStylesHook, RADII } from '../../theme';
 import { MARKER_Z_INDEXES } from './markerLayers';
 
-const HALO_DIAMETER_DP = 48;
+/** Smaller than any pin, because Google Maps gives a press to the topmost marker. */
+const HALO_DIAMETER_DP = 30;
 
 /** Subscribes to the position itself, so that a location update renders no other marker. */
 export function UserLocationMarker(): ReactNode {
@@ -42,8 +43,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: `${colors.markerUser}2E`,
   },
   dot: {
-    width: 20,
-    height: 20,
+    width: 18,
+    height: 18,
     borderRadius: RADII.pill,
     borderWidth: 3,
     borderColor: colors.textOnMarker,
