@@ -146,6 +146,20 @@ captureDefaultVariant('edit visit', async ({ page, t, launchApp, saveScreenshot 
   await saveScreenshot('visit-edit-delete');
 });
 
+captureDefaultVariant('edit visit without a response', async ({ page, t, launchApp, saveScreenshot }) => {
+  const { userId, shopId } = await createUserAndShop();
+  await logEarlierVisit(userId, shopId);
+  await launchApp({ userId, route: { name: 'VisitHistory' } });
+  const visitCard = page.getByRole('button', { name: /Kanal Grill/ });
+  await visitCard.waitFor();
+  await page.route('**/google.firestore.v1.Firestore/**', () => {});
+  await visitCard.click();
+  await saveScreenshot('visit-edit-loading');
+
+  await page.getByRole('heading', { name: t('common.offline.title') }).waitFor();
+  await saveScreenshot('visit-edit-offline');
+});
+
 captureDefaultVariant('hidden visit', async ({ page, t, launchApp, saveScreenshot }) => {
   const { userId, shopId } = await createUserAndShop();
   const visitId = await logEarlierVisit(userId, shopId);

@@ -13,7 +13,7 @@ export interface PhotoPicker {
   choosePhoto: () => void;
   /** The choice between camera and library; the caller renders it. */
   sourceSheet: ReactNode;
-  /** True while picked images are being compressed. */
+  /** True from opening a picker until its images are compressed. */
   isImporting: boolean;
 }
 
@@ -38,9 +38,9 @@ export function usePhotoPicker(maxCount: number, onImport: (photo: LocalPhoto) =
   }
 
   async function importSelection(selection: Promise<string[]>): Promise<void> {
+    setIsImporting(true);
     try {
       const imageUris = await selection;
-      setIsImporting(true);
       // One at a time, to hold one decoded image in memory. Some Android pickers ignore the selection limit.
       for (const imageUri of imageUris.slice(0, maxCount)) {
         await importImage(imageUri).catch(() => showErrorToast('photo-invalid'));

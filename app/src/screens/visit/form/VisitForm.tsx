@@ -1,6 +1,7 @@
 import { LIMITS } from '@drehpunkt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormPriceField } from '../../../components/forms/FormPriceField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Column';
@@ -64,7 +65,7 @@ export function VisitForm({ shopName, deletion, ...options }: VisitFormProps): R
             autoFocus={correctionCount > 0}
           />
         </Column>
-        <Column isFlexible>
+        <Column style={styles.timeColumn}>
           <VisitTimeField control={control} />
         </Column>
       </Row>
@@ -95,3 +96,7 @@ export function VisitForm({ shopName, deletion, ...options }: VisitFormProps): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  timeColumn: { flex: 1.25 },
+});
