@@ -10,6 +10,7 @@ export const browserLocation: LocationService = {
       navigator.geolocation.getCurrentPosition(
         () => resolve('granted'),
         () => resolve('blocked'),
+        { maximumAge: Infinity },
       );
     }),
 

@@ -15,7 +15,7 @@ import { getDataDirectory, LOG_DIRECTORY } from './paths';
 import { assertPrerequisites } from './prerequisites';
 import { startMailInbox, startMetro } from './servers';
 
-const SCHEDULE_INTERVAL_MS = 20_000;
+const SCHEDULE_INTERVAL_MS = 40_000;
 
 async function runDevCommand(): Promise<void> {
   const { values: options } = parseArgs({

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../addresses';
-import { LOCAL_DIRECTORY } from './paths';
+import { getDataDirectory, LOCAL_DIRECTORY } from './paths';
 
 /** Without a service account id, the Admin SDK asks the metadata server for one on every task enqueue. */
 export const SERVICE_ACCOUNT_ID = `emulator@${PROJECT_ID}.iam.gserviceaccount.com`;
@@ -33,6 +33,8 @@ export function createFirebaseCliEnvironment(): NodeJS.ProcessEnv {
     JSON.stringify({ usage: false, motd: { fetched: Date.now() } }),
   );
   return {
+    // The bundled functions cannot derive this from their own location.
+    DREHPUNKT_DATA_DIRECTORY: getDataDirectory(),
     XDG_CONFIG_HOME: configDirectory,
     VSCODE_WEBHOOK_PORT: String(PORTS.hub),
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',

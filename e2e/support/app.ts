@@ -6,6 +6,8 @@ export { expect };
 /** Kottbusser Tor; the featured demo shops lie around it. */
 export const BERLIN_POSITION: Coordinates = { lat: 52.499, lng: 13.418 };
 
+const LISTENER_REMOVAL_DELAY_MS = 300;
+
 const IGNORED_CONSOLE_MESSAGES = [
   // Printed only by the web builds of React Navigation and @gorhom/bottom-sheet.
   /props\.pointerEvents is deprecated/,
@@ -32,6 +34,19 @@ export interface AppOptions {
   isFreshInstall?: boolean;
 }
 
+/**
+ * Makes the app remove its snapshot listeners. The emulator keeps those of a closed page and runs their queries again on
+ * every write, which slows each later test.
+ */
+export async function moveAppToBackground(page: Page) {
+  await page.context().setOffline(false);
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.waitForTimeout(LISTENER_REMOVAL_DELAY_MS);
+}
+
 /** Fails a test whose page throws or logs an error or a warning. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -41,6 +56,7 @@ export const test = baseTest.extend({
       if (['error', 'warning'].includes(message.type())) messages.push(message.text().slice(0, 1000));
     });
     await runTest(page);
+    await moveAppToBackground(page);
     expect(messages.filter((text) => !IGNORED_CONSOLE_MESSAGES.some((pattern) => pattern.test(text)))).toEqual([]);
   },
 });

@@ -1,6 +1,7 @@
 import { useLocationTracking } from '../catalog/locationStore';
 import { useCatalogSync } from '../catalog/useCatalogSync';
 import { useClockUpdates } from '../catalog/useNow';
+import { usePendingShopSync } from '../catalog/usePendingShopSync';
 import { useSyncedVisitResults } from '../screens/visit/useSyncedVisitResults';
 import { usePushRegistration } from '../session/usePushRegistration';
 import { useSessionSync } from '../session/useSessionSync';
@@ -13,6 +14,7 @@ export function BackgroundTasks(): null {
   useSessionSync();
   useLocationTracking();
   useCatalogSync();
+  usePendingShopSync();
   useVisitQueueSync();
   useSyncedVisitResults();
   useWatchlistSync();

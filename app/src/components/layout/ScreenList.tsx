@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { Divider } from './Divider';
+import { ListCell } from './ListCell';
 import { useBottomInset } from './useBottomInset';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -27,6 +28,7 @@ export function ScreenList<Item>({ separator, onRefresh, ...listProps }: ScreenL
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={separator === 'gap' ? Gap : Divider}
       contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm, paddingBottom }}
       {...(onRefresh && refreshProps)}

@@ -32,11 +32,16 @@ interface SheetProps {
 /** Renders above the navigator, so its content cannot read contexts that a screen provides. */
 export function Sheet(props: SheetProps): ReactNode {
   const [wasRecentlyOpen] = useDebounce(props.isOpen, DURATIONS_MS.panel);
+  const [opening, setOpening] = useState({ isOpen: props.isOpen, count: 0 });
+  // Each opening gets a new panel, because a panel that is still closing would report that as the user's close.
+  if (props.isOpen !== opening.isOpen) {
+    setOpening({ isOpen: props.isOpen, count: props.isOpen ? opening.count + 1 : opening.count });
+  }
   if (!props.isOpen && !wasRecentlyOpen) return null;
 
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel key={opening.count} {...props} />
     </Portal>
   );
 }
@@ -62,8 +67,7 @@ function SheetPanel({
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (isOpen) sheetRef.current?.expand();
-    else sheetRef.current?.close();
+    if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
   return (

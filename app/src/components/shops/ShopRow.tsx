@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { getArtworkCategory } from '../artwork/artworkCategory';
 import { Thumbnail } from '../artwork/Thumbnail';
@@ -12,10 +12,9 @@ import { Icon } from '../display/Icon';
 import { Tag } from '../display/Tag';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { OpenStatusText } from './OpenStatusText';
 import { VerifiedTag } from './VerifiedTag';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface ShopRowProps {
   shop: ShopSummary;
@@ -28,7 +27,7 @@ interface ShopRowProps {
 export function ShopRow({ shop, distanceMeters = null, priceTag }: ShopRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatDistance, formatPrice, formatRating } = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const isRated = shop.ratingCount > 0;
 
   return (
