@@ -76,10 +76,10 @@ service cloud.firestore {
     match /shops/{shopId} {
       allow read: if canReadShop(resource.data);
 
-      // Active menu items, offers and news are public.
+      // Active menu items, offers and news are public. An author also sees their hidden offers and news.
       match /{subcollection}/{documentId} {
         allow read: if subcollection in ['menuItems', 'offers', 'news']
-          && (resource.data.status == 'active' || isModerator());
+          && (resource.data.status == 'active' || isCaller(resource.data.get('authorId', null)) || isModerator());
       }
     }
 

@@ -44,6 +44,7 @@ export function createVisitFixture(overrides: Partial<Visit> = {}): Visit {
     createdAtMs: NOW.getTime(),
     hidden: false,
     hiddenReason: null,
+    hasReply: false,
     ...overrides,
   };
 }

@@ -55,5 +55,6 @@ export function generateVisit(
     createdAtMs: visitedAtMs,
     hidden: false,
     hiddenReason: null,
+    hasReply: false,
   };
 }

@@ -18,6 +18,7 @@ export const LIMITS = {
   maxPriceCents: 5000,
   priceLifetimeDays: 90,
   visitsPerDay: 10,
+  visitEditsPerDay: 30,
 
   photosPerVisit: 5,
   photoUploadsPerDay: 100,
@@ -28,6 +29,10 @@ export const LIMITS = {
   outgoingFriendRequests: 50,
 
   intervalsPerDay: 3,
+  closureDays: 60,
+  claimsPerDay: 5,
+  menuItemsPerShop: 100,
+  menuUpdatesPerDay: 50,
   newShopsPerDay: 10,
   menuItemsPerDay: 30,
   issueReportsPerDay: 30,

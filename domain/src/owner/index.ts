@@ -1,1 +1,6 @@
+export * from './claim';
 export * from './contract';
+export * from './hoursSchema';
+export * from './schemas';
+export * from './shopFacts';
+export * from './verifiedPrices';

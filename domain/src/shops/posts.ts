@@ -4,6 +4,8 @@ interface Post {
   authorId: string;
   body: string;
   status: 'active' | 'hidden';
+  /** The moderator's reason, shown to the author while the post is hidden. */
+  hiddenReason?: string;
   createdAtMs: number;
 }
 
@@ -24,6 +26,8 @@ export interface OwnerReply {
   ownerId: string;
   text: string;
   hidden: boolean;
+  /** The moderator's reason, shown to the owner while the reply is hidden. */
+  hiddenReason?: string;
   createdAtMs: number;
 }
 

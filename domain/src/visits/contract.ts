@@ -6,6 +6,7 @@ export const VISIT_ERROR_CODES = [
   'stars-required',
   'too-many-photos',
   'visit-daily-limit',
+  'visit-edit-daily-limit',
   'visit-time-in-future',
   'visit-own-shop',
   'visit-hidden',

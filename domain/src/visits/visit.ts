@@ -18,4 +18,6 @@ export interface Visit extends Municipality {
   hidden: boolean;
   /** The moderator's reason, shown to the author; `null` unless `hidden`. */
   hiddenReason: string | null;
+  /** True while `ownerReplies/{id}` exists, so that unanswered reviews can be queried. */
+  hasReply: boolean;
 }

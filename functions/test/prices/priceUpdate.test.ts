@@ -45,7 +45,7 @@ describe('applyPriceUpdate', () => {
 
     await backend.updatePrices({
       addedMenuItem: { id: 'lahmacun', shopId: 'shop-1', ...dish, status: 'pending', price: null },
-      addedReport: createReportFixture({ menuItemId: 'lahmacun', category: 'other', priceCents: 500 }),
+      addedReports: [createReportFixture({ menuItemId: 'lahmacun', category: 'other', priceCents: 500 })],
     });
 
     const menuItem = await readDocument('shops/shop-1/menuItems/lahmacun');

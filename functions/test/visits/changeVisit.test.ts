@@ -14,6 +14,16 @@ beforeEach(async () => {
 });
 
 describe('updateVisit', () => {
+  it('refuses the 31st edit of a day', async () => {
+    await backend.updateVisit({ stars: 3 });
+    await db.doc('rateLimits/visit-edit-daily-limit_alice').update({ count: 29 });
+    await backend.updateVisit({ stars: 2 });
+
+    await expectErrorCode(backend.updateVisit({ stars: 1 }), 'visit-edit-daily-limit');
+
+    expect(await readDocument('visits/visit-1')).toMatchObject({ stars: 2 });
+  });
+
   it('updates rating, price and stats', async () => {
     await backend.updateVisit({ stars: 2, priceCents: 800 });
 

@@ -47,7 +47,7 @@ export async function createVisitBackend() {
     /** Adds a report without a visit for the standard veal döner. */
     addReport: (overrides: Partial<PriceReport>) =>
       updatePrices({
-        addedReport: createReportFixture(overrides),
+        addedReports: [createReportFixture(overrides)],
         addedMenuItem: createStandardMenuItem('shop-1', 'doner', 'veal'),
       }),
     listEvents: (kind: string) => backend.enqueuedEvents.filter((event) => event.kind === kind),

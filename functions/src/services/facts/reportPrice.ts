@@ -50,7 +50,7 @@ export function reportPrice(context: ServiceContext, user: User, request: Report
     };
     rejectOutlierReport(state, report, scope.now);
 
-    await applyPriceUpdate(scope, state, { actorId: user.id, addedReport: report, addedMenuItem: menuItem });
+    await applyPriceUpdate(scope, state, { actorId: user.id, addedReports: [report], addedMenuItem: menuItem });
     quota.consume();
   });
 }

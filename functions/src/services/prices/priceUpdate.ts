@@ -19,8 +19,8 @@ import { createPriceSample, writeRecentReports } from './recentReports';
 export interface PriceUpdate {
   /** The user who gets no alert for this change. */
   actorId: string | null;
-  /** Replaces a removed report with the same id. */
-  addedReport?: PriceReport | null;
+  /** Each replaces a removed report with the same id. */
+  addedReports?: PriceReport[];
   removedReports?: PriceSample[];
   /** Stored with the status `active`; ignored if it is on the menu already. */
   addedMenuItem?: MenuItem;
@@ -35,7 +35,7 @@ export interface PriceUpdate {
 export async function applyPriceUpdate(scope: TransactionScope, state: PriceState, update: PriceUpdate): Promise<void> {
   const { db, transaction, now } = scope;
   const { shop } = state;
-  const addedReports = update.addedReport ? [createPriceSample(update.addedReport)] : [];
+  const addedReports = update.addedReports?.map(createPriceSample) ?? [];
   const changedReports = [...(update.removedReports ?? []), ...addedReports];
   const changedIds = new Set(changedReports.map(({ id }) => id));
   const changedMonths = listAffectedMonths(changedReports, now);
@@ -75,12 +75,12 @@ function listUpdatedMenuItems(state: PriceState, { addedMenuItem, removedMenuIte
 }
 
 function writeReports({ db, transaction }: TransactionScope, shopId: string, update: PriceUpdate): void {
-  const { addedReport, removedReports = [] } = update;
+  const { addedReports = [], removedReports = [] } = update;
   const collection = getPriceReportCollection(db, shopId);
   for (const { id } of removedReports) {
-    if (id !== addedReport?.id) transaction.delete(collection.doc(id));
+    if (!addedReports.some((report) => report.id === id)) transaction.delete(collection.doc(id));
   }
-  if (addedReport) transaction.set(collection.doc(addedReport.id), addedReport);
+  for (const report of addedReports) transaction.set(collection.doc(report.id), report);
 }
 
 /** Writes only the items that differ from `state`. */

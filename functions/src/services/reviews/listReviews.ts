@@ -1,20 +1,22 @@
 import { AppError, type ListReviewsRequest, type ReviewPage, type Visit } from '@drehpunkt/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getShopCollection, getVisitCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { readReviews } from './readReviews';
 
 const PAGE_SIZE = 20;
 
+/** Newest first. A sort order of `visitQuery` takes precedence. */
 export async function listReviews(
   { db }: ServiceContext,
   callerId: string | null,
   request: ListReviewsRequest,
+  visitQuery: Query<Visit> = getVisitCollection(db),
 ): Promise<ReviewPage> {
   const shop = (await getShopCollection(db).doc(request.shopId).get()).data();
   if (shop?.status !== 'active') throw new AppError('shop-not-found', `No active shop has shopId ${request.shopId}`);
 
-  const { visits, nextCursor } = await readVisitPage(db, request);
+  const { visits, nextCursor } = await readVisitPage(db, visitQuery, request);
   const blockedIds = callerId ? await readBlockedAuthorIds(db, callerId, visits) : [];
   // The owner's visits from before the claim do not count towards the rating either.
   const listedVisits = visits.filter(({ userId }) => userId !== shop.ownerId && !blockedIds.includes(userId));
@@ -24,9 +26,10 @@ export async function listReviews(
 /** Sorted by creation time: an order by visit time would let an author bisect other visits' times by editing their own. */
 async function readVisitPage(
   db: Firestore,
+  visitQuery: Query<Visit>,
   { shopId, cursor }: ListReviewsRequest,
 ): Promise<{ visits: Visit[]; nextCursor: string | null }> {
-  let query = getVisitCollection(db)
+  let query = visitQuery
     .where('shopId', '==', shopId)
     .where('hidden', '==', false)
     .orderBy('createdAtMs', 'desc')

@@ -38,7 +38,7 @@ export async function applyVisitChange(
   if (isMenuChanged || !isDeepStrictEqual(removedReport, addedReport)) {
     await applyPriceUpdate(scope, priceState, {
       actorId: reviewUpdate.authorId,
-      addedReport,
+      addedReports: addedReport ? [addedReport] : [],
       removedReports: removedReport ? [removedReport] : [],
       addedMenuItem: chosenMenuItem,
     });

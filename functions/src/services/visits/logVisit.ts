@@ -72,6 +72,7 @@ async function createVisit(scope: TransactionScope, user: User, request: LogVisi
     createdAtMs: now.getTime(),
     hidden: false,
     hiddenReason: null,
+    hasReply: false,
   };
   const earnedAchievementCodes = await applyVisitChange(scope, priceState, { previous: null, draft }, menuItem);
   return { earnedAchievementCodes, isPriceRefused };
