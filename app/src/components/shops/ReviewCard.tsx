@@ -9,6 +9,7 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Stars } from '../display/Stars';
 import { Tag } from '../display/Tag';
+import { UserText } from '../display/UserText';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
@@ -19,9 +20,10 @@ interface ReviewCardProps {
   review: Review;
   /** Shown at the end of the author row. */
   actions: ReactNode;
+  footer?: ReactNode;
 }
 
-export function ReviewCard({ review, actions }: ReviewCardProps): ReactNode {
+export function ReviewCard({ review, actions, footer }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatDish } = useFormatters();
@@ -44,7 +46,7 @@ export function ReviewCard({ review, actions }: ReviewCardProps): ReactNode {
         <Tag label={formatDish(review.dish)} />
         {review.isOwn && <Tag tone="accent" label={t('shop.reviews.own')} />}
       </Row>
-      {review.comment ? <AppText>{review.comment}</AppText> : null}
+      {review.comment ? <UserText>{review.comment}</UserText> : null}
       <PhotoStrip
         photoIds={review.photos.map((photo) => photo.id)}
         onReport={(photoId) => openIssueReport({ kind: 'photo', photoId })}
@@ -55,9 +57,10 @@ export function ReviewCard({ review, actions }: ReviewCardProps): ReactNode {
             <Icon icon={Reply} size={16} color="textSecondary" />
             <AppText variant="captionStrong">{t('shop.reviews.ownerReply')}</AppText>
           </Row>
-          <AppText color="textSecondary">{review.replyText}</AppText>
+          <UserText color="textSecondary">{review.replyText}</UserText>
         </Column>
       )}
+      {footer}
     </Card>
   );
 }

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { confirmDiscard } from '../../components/forms/useDiscardConfirmation';
+import { Sheet } from '../../components/overlays/Sheet';
+
+export interface SheetVisibility {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface FormSheetState<Target> {
+  /** What the form edits. It stays set while the sheet closes. */
+  target?: Target;
+  /** The form's `key`, so that each opening starts with fresh values. */
+  openCount: number;
+  visibility: SheetVisibility;
+  openSheet: (target?: Target) => void;
+}
+
+export function useFormSheet<Target = undefined>(): FormSheetState<Target> {
+  const [target, setTarget] = useState<Target>();
+  const [openCount, setOpenCount] = useState(0);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(nextTarget?: Target): void {
+    setTarget(nextTarget);
+    setOpenCount(openCount + 1);
+    setIsOpen(true);
+  }
+
+  return { target, openCount, openSheet, visibility: { isOpen, onClose: () => setIsOpen(false) } };
+}
+
+interface FormSheetProps extends SheetVisibility {
+  title: string;
+  hasChanges: boolean;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet that asks before it discards changes. */
+export function FormSheet({ hasChanges, onClose, ...sheetProps }: FormSheetProps): ReactNode {
+  async function requestClose(): Promise<void> {
+    if (!hasChanges || (await confirmDiscard())) onClose();
+  }
+
+  return <Sheet {...sheetProps} isDraggable={false} onClose={requestClose} />;
+}

@@ -1,0 +1,53 @@
+import { addMenuItemSchema, CATEGORIES, MEATS, parsePriceCents, priceTextSchema } from '@drehpunkt/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormPriceField } from '../../../components/forms/FormPriceField';
+import { FormRadioChips } from '../../../components/forms/FormRadioChips';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { FormSheet, type SheetVisibility } from '../FormSheet';
+import { SubmitControls } from '../SubmitControls';
+import { useOwnerMutation } from '../useOwnerMutation';
+
+const formSchema = addMenuItemSchema.omit(['priceCents']).shape({ price: priceTextSchema.required('required') });
+
+export function AddDishSheet({ shopId, ...visibility }: SheetVisibility & { shopId: string }): ReactNode {
+  const { t } = useTranslation();
+  const mutation = useOwnerMutation('addMenuItem', shopId, t('owner.menu.added'));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(formSchema),
+    defaultValues: { shopId, category: 'doner', meat: undefined, name: '', price: '' },
+  });
+
+  const submitForm = handleSubmit(async ({ price, ...dish }) => {
+    const priceCents = parsePriceCents(price);
+    if (priceCents !== null) await mutation.sendRequest({ ...dish, priceCents }, visibility.onClose);
+  });
+
+  return (
+    <FormSheet
+      {...visibility}
+      title={t('owner.menu.add')}
+      hasChanges={formState.isDirty}
+      footer={<SubmitControls mutation={mutation} label={t('owner.menu.addConfirm')} onPress={submitForm} />}
+    >
+      <FormRadioChips
+        control={control}
+        name="category"
+        label={t('facts.price.dish')}
+        options={CATEGORIES}
+        getLabel={(category) => t(`common.categories.${category}`)}
+      />
+      <FormRadioChips
+        control={control}
+        name="meat"
+        label={t('common.groups.meats')}
+        options={MEATS}
+        getLabel={(meat) => t(`common.meats.${meat}`)}
+      />
+      <FormPriceField control={control} name="price" label={t('owner.menu.price')} />
+      <FormTextField control={control} name="name" label={t('owner.menu.name')} hint={t('owner.menu.nameHint')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { createNewsPostSchema, LIMITS } from '@drehpunkt/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { FormSheet, type SheetVisibility } from '../FormSheet';
+import { SubmitControls } from '../SubmitControls';
+import { useOwnerMutation } from '../useOwnerMutation';
+
+export function NewsSheet({ shopId, ...visibility }: SheetVisibility & { shopId: string }): ReactNode {
+  const { t } = useTranslation();
+  const mutation = useOwnerMutation('createNewsPost', shopId, t('owner.news.published'));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(createNewsPostSchema),
+    defaultValues: { shopId, body: '' },
+  });
+  const submitForm = handleSubmit((request) => mutation.sendRequest(request, visibility.onClose));
+
+  return (
+    <FormSheet
+      {...visibility}
+      title={t('owner.news.create')}
+      hasChanges={formState.isDirty}
+      footer={<SubmitControls mutation={mutation} label={t('owner.publish')} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('owner.news.body')}
+        lengthLimit={LIMITS.textLength}
+        multiline
+      />
+    </FormSheet>
+  );
+}
