@@ -76,6 +76,8 @@ captureAllVariants('shop detail', async ({ page, t, launchApp, saveScreenshot })
   await saveScreenshot('shop-info');
 
   await page.getByRole('tab', { name: t('shop.segments.menu') }).click();
+  await saveScreenshot('shop-prices');
+
   await page.getByRole('button', { name: t('order.title') }).click();
   await saveScreenshot('order-form');
 

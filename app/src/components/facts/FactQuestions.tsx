@@ -61,5 +61,5 @@ export function FactQuestions({ shopId }: { shopId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  skip: { flexShrink: 0, marginVertical: -SPACING.lg },
+  skip: { flexShrink: 0, alignItems: 'flex-end', marginVertical: -SPACING.lg },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Row';
 import { useBottomInset } from '../../components/layout/useBottomInset';
+import { useIsNarrowWindow } from '../../components/layout/useIsNarrowWindow';
 import { showErrorToast } from '../../components/overlays/toastStore';
 import { useStackNavigation } from '../../routes';
 import { useServices } from '../../services/appServices';
@@ -20,6 +21,7 @@ export function ShopFooter({ detail }: { detail: ShopDetail }): ReactNode {
   const navigation = useStackNavigation();
   const requireSignIn = useRequireSignIn();
   const bottomInset = useBottomInset();
+  const hasIcons = !useIsNarrowWindow();
   const { summary, shop, status, isOwner } = detail;
   const shopId = summary.id;
 
@@ -38,12 +40,14 @@ export function ShopFooter({ detail }: { detail: ShopDetail }): ReactNode {
     <Row gap="sm" align="stretch" isWrapping style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
       <Button
         variant="secondary"
-        icon={Navigation}
+        icon={hasIcons ? Navigation : undefined}
         label={t('shop.actions.directions')}
         onPress={() => system.openDirections(summary, summary.name).catch(showErrorToast)}
         style={styles.directions}
       />
-      {status === 'active' && <Button {...primaryAction} style={styles.primary} />}
+      {status === 'active' && (
+        <Button {...primaryAction} icon={hasIcons ? primaryAction.icon : undefined} style={styles.primary} />
+      )}
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLatestNews } from '../../api/shopPosts';
 import { IconButton } from '../../components/controls/IconButton';
 import { AppText } from '../../components/display/AppText';
+import { UserText } from '../../components/display/UserText';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
@@ -27,7 +28,7 @@ export function ShopNews({ shopId }: { shopId: string }): ReactNode {
               <AppText variant="caption" color="textMuted">
                 {formatDate(post.createdAtMs, 'date')}
               </AppText>
-              <AppText>{post.body}</AppText>
+              <UserText>{post.body}</UserText>
             </Column>
             <IconButton
               icon={Flag}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOffers } from '../../api/shopPosts';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
+import { UserText } from '../../components/display/UserText';
 import { Sheet } from '../../components/overlays/Sheet';
 import { OfferBanner } from '../../components/shops/OfferBanner';
 import { useOpenIssueReport } from '../../components/shops/useOpenIssueReport';
@@ -34,7 +35,7 @@ function OfferWithDetails({ offer }: { offer: Offer }): ReactNode {
         title={offer.title}
         footer={<Button variant="plain" isCompact icon={Flag} label={t('shop.report.offer')} onPress={reportOffer} />}
       >
-        <AppText>{offer.body}</AppText>
+        <UserText>{offer.body}</UserText>
         <AppText variant="caption" color="textMuted">
           {t('shop.offer.validity', {
             from: formatDate(offer.validFrom, 'date'),
