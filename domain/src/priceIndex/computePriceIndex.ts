@@ -120,6 +120,6 @@ function rankAreas(areas: readonly AreaSummary[]): RankingEntry[] {
   let rank = 0;
   return sortedAreas.map((area, index) => {
     if (area.priceCents !== sortedAreas[index - 1]?.priceCents) rank = index + 1;
-    return { ...area, rank: area.priceCents === null ? null : rank };
+    return { rank: area.priceCents === null ? null : rank, ...area };
   });
 }

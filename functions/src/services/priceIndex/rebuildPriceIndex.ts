@@ -16,6 +16,9 @@ import { getShopCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { readManifest } from '../tiles/tileDocuments';
 
+/** A queued write holds its encoded document, which takes many times the memory of the area. */
+const MAX_PENDING_WRITE_COUNT = 20;
+
 interface StoredPriceArea extends PriceArea {
   contentHash: string;
 }
@@ -80,6 +83,7 @@ async function writeChangedAreas(
     const contentHash = createHash('sha256').update(JSON.stringify(area)).digest('base64url');
     if (contentHash === storedHashes.get(documentId)) continue;
     writes.push(writer.set(collection.doc(documentId), { ...area, contentHash, updatedAtMs: now.getTime() }));
+    if (writes.length === MAX_PENDING_WRITE_COUNT) await Promise.all([...writes.splice(0), writer.flush()]);
   }
   for (const documentId of storedHashes.keys()) {
     if (!areas.has(documentId)) writes.push(writer.delete(collection.doc(documentId)));
