@@ -10,13 +10,21 @@ export type ReportTarget =
   | { kind: 'user'; userId: string };
 
 export const SHOP_ISSUE_REASONS = [
-  'closed',
-  'duplicate',
-  'position',
-  'address',
   'hours',
+  'address',
   'facts',
   'price',
+  'position',
+  'closed',
+  'duplicate',
   'other',
 ] as const;
 export type ShopIssueReason = (typeof SHOP_ISSUE_REASONS)[number];
+
+export const CONTENT_ISSUE_REASONS = ['offensive', 'spam', 'misleading', 'privacy', 'illegal', 'other'] as const;
+export type IssueReason = ShopIssueReason | (typeof CONTENT_ISSUE_REASONS)[number];
+
+export function listIssueReasons(targetKind: ReportTarget['kind']): readonly IssueReason[] {
+  if (targetKind === 'shop') return SHOP_ISSUE_REASONS;
+  return targetKind === 'price' ? ['price'] : CONTENT_ISSUE_REASONS;
+}

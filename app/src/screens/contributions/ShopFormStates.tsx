@@ -1,0 +1,31 @@
+import type { ShopListing } from '@drehpunkt/domain';
+import type { ReactNode } from 'react';
+import { useMenuItems, useShop } from '../../api/shops';
+import { Screen } from '../../components/layout/Screen';
+import { ErrorState } from '../../components/states/ErrorState';
+import { FormSkeleton } from './FormSkeleton';
+
+interface ShopFormStatesProps {
+  header: ReactNode;
+  shopId: string;
+  /** Returns a whole screen. */
+  children: (listing: ShopListing) => ReactNode;
+}
+
+/** Renders the loading and error states of a form that needs a shop's current values. */
+export function ShopFormStates({ header, shopId, children }: ShopFormStatesProps): ReactNode {
+  const shopQuery = useShop(shopId);
+  const menuQuery = useMenuItems(shopId);
+  if (shopQuery.data && menuQuery.data) return children({ ...shopQuery.data, menuItems: menuQuery.data });
+
+  const error = shopQuery.error ?? menuQuery.error;
+  return (
+    <Screen header={header}>
+      {error ? (
+        <ErrorState error={error} onRetry={() => Promise.all([shopQuery.refetch(), menuQuery.refetch()])} />
+      ) : (
+        <FormSkeleton />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import type { MenuItem, Shop, ShopIssueReason, ShopListing } from '@drehpunkt/domain';
+import type { ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useNearbyShops } from '../../../api/nearbyShops';
+import { AppText } from '../../../components/display/AppText';
+import { FormPriceField } from '../../../components/forms/FormPriceField';
+import { FactsEditor } from '../../../components/shops/FactsEditor';
+import { HoursEditor } from '../../../components/shops/HoursEditor';
+import { QueryStates } from '../../../components/states/QueryStates';
+import { SkeletonRows } from '../../../components/states/Skeleton';
+import { useFormatters } from '../../../i18n/formatters';
+import { AddressFields } from '../AddressFields';
+import { PositionPicker } from '../PositionPicker';
+import { RadioList } from './RadioList';
+import type { ShopIssueValues } from './shopIssueValues';
+
+const DUPLICATE_SEARCH_RADIUS_METERS = 300;
+
+export function CorrectionFields({ issue, listing }: { issue: ShopIssueReason; listing: ShopListing }): ReactNode {
+  const intervals = useController<ShopIssueValues, 'intervals'>({ name: 'intervals' }).field;
+  const facts = useController<ShopIssueValues, 'facts'>({ name: 'facts' }).field;
+  const position = useController<ShopIssueValues, 'position'>({ name: 'position' }).field;
+
+  switch (issue) {
+    case 'hours':
+      return <HoursEditor value={intervals.value} onChange={intervals.onChange} />;
+    case 'address':
+      return <AddressFields />;
+    case 'facts':
+      return <FactsEditor value={facts.value} onChange={facts.onChange} />;
+    case 'price':
+      return <PriceFields menuItems={listing.menuItems} />;
+    case 'position':
+      return (
+        <PositionPicker
+          initialPosition={position.value ?? listing.shop}
+          onChange={position.onChange}
+          style={styles.picker}
+        />
+      );
+    case 'duplicate':
+      return <OriginalShopField shop={listing.shop} />;
+    case 'closed':
+    case 'other':
+      return null;
+  }
+}
+
+function PriceFields({ menuItems }: { menuItems: MenuItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatDish, formatPrice } = useFormatters();
+  const { control, setValue } = useFormContext<ShopIssueValues>();
+  const { field } = useController({ control, name: 'menuItem' });
+  if (menuItems.length === 0) return <AppText color="textSecondary">{t('contributions.report.emptyMenu')}</AppText>;
+
+  function selectMenuItem(menuItemId: string): void {
+    const menuItem = menuItems.find(({ id }) => id === menuItemId);
+    field.onChange(menuItem);
+    setValue('price', menuItem?.price ? formatAmount(menuItem.price.priceCents) : '');
+  }
+
+  const options = menuItems.map((menuItem) => ({
+    id: menuItem.id,
+    title: formatDish(menuItem),
+    subtitle: menuItem.price
+      ? t('visit.price.reference', { price: formatPrice(menuItem.price.priceCents) })
+      : t('common.shop.noPrice'),
+  }));
+  return (
+    <>
+      <RadioList options={options} selectedId={field.value?.id} onSelect={({ id }) => selectMenuItem(id)} />
+      <FormPriceField control={control} name="price" label={t('contributions.report.price')} selectTextOnFocus />
+    </>
+  );
+}
+
+function OriginalShopField({ shop }: { shop: Shop }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { field } = useController<ShopIssueValues, 'originalShop'>({ name: 'originalShop' });
+  const query = useNearbyShops(shop, DUPLICATE_SEARCH_RADIUS_METERS);
+  const options = (query.data ?? [])
+    .filter((nearby) => nearby.shop.id !== shop.id)
+    .map(({ shop: { id, name, street }, distanceMeters }) => ({
+      id,
+      title: name,
+      subtitle: [formatDistance(distanceMeters), street].filter(Boolean).join(' · '),
+    }));
+
+  return (
+    <QueryStates
+      query={query}
+      layout="section"
+      skeleton={<SkeletonRows rowCount={2} />}
+      isEmpty={() => options.length === 0}
+      emptyState={<AppText color="textSecondary">{t('contributions.report.noNearbyShops')}</AppText>}
+    >
+      {() => (
+        <RadioList
+          options={options}
+          selectedId={field.value?.id}
+          onSelect={({ id, title }) => field.onChange({ id, name: title })}
+        />
+      )}
+    </QueryStates>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { height: 280 },
+});

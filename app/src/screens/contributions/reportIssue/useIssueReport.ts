@@ -1,0 +1,37 @@
+import type { ReportIssueRequest } from '@drehpunkt/domain';
+import { useTranslation } from 'react-i18next';
+import { useCallableMutation } from '../../../api/useCallableMutation';
+import { useDiscardConfirmation } from '../../../components/forms/useDiscardConfirmation';
+import { showToast } from '../../../components/overlays/toastStore';
+import { useStackNavigation } from '../../../routes';
+import { useServices } from '../../../services/appServices';
+import { useRequestId } from '../useRequestId';
+
+interface IssueReporter {
+  isPending: boolean;
+  error: Error | null;
+  /** Closes the screen on success. */
+  sendReport(content: Omit<ReportIssueRequest, 'id'>): void;
+}
+
+export function useIssueReport(hasChanges: boolean): IssueReporter {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const navigation = useStackNavigation();
+  const getRequestId = useRequestId();
+  const { allowExit } = useDiscardConfirmation(hasChanges);
+  const { isPending, error, mutate } = useCallableMutation('reportIssue');
+
+  function closeScreen(): void {
+    system.triggerHaptic('success');
+    showToast(t('contributions.report.sent'));
+    allowExit();
+    navigation.goBack();
+  }
+
+  return {
+    isPending,
+    error,
+    sendReport: (content) => mutate({ ...content, id: getRequestId(content) }, { onSuccess: closeScreen }),
+  };
+}
