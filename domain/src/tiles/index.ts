@@ -1,3 +1,4 @@
 export * from './catalogShop';
 export * from './tileFormat';
+export * from './tileIds';
 export * from './tileLayout';

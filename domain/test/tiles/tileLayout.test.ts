@@ -1,7 +1,7 @@
 import { buildTiles, findTileId, getTileBounds } from '../../src';
 import { createShopSummaryFixture } from '../fixtures';
 
-/** Alternates between the geohashes u336 and u33d. */
+/** Alternates between the quadrants u33A and u33B. */
 function createBerlinShops(shopCount: number, name = 'Kanal Grill') {
   return Array.from({ length: shopCount }, (_, index) =>
     createShopSummaryFixture({ id: `shop-${index}`, name, lng: index % 2 ? 13.5 : 13.2 }),
@@ -10,7 +10,7 @@ function createBerlinShops(shopCount: number, name = 'Kanal Grill') {
 
 it.each([
   [2000, ['u33']],
-  [2001, ['u336', 'u33d']],
+  [2001, ['u33A', 'u33B']],
 ])('puts %i shops into the tiles %j', (shopCount, expected) => {
   expect(buildTiles(createBerlinShops(shopCount)).map((tile) => tile.id)).toEqual(expected);
 });
@@ -18,7 +18,7 @@ it.each([
 it('splits a tile whose UTF-8 payload would not fit into a document', () => {
   const tiles = buildTiles(createBerlinShops(2000, 'ड'.repeat(160)));
 
-  expect(tiles.map((tile) => tile.id)).toEqual(['u336', 'u33d']);
+  expect(tiles.map((tile) => tile.id)).toEqual(['u33A', 'u33B']);
 });
 
 it('stops splitting when all shops share one coordinate', () => {
@@ -34,13 +34,17 @@ it('builds the same payload for any order of shops', () => {
 it.each([
   [[], 'u33'],
   [['u28', 'u33'], 'u33'],
-  [['u336', 'u33d'], 'u33d'],
-  [['u336'], 'u33d'],
-  [['u33d0'], 'u33d9'],
+  [['u33A', 'u33B'], 'u33B'],
+  [['u33A'], 'u33B'],
+  [['u33BA'], 'u33BC'],
 ])('assigns Kreuzberg among the tiles %j to %s', (tileIds, expected) => {
   expect(findTileId(tileIds, { lat: 52.4986, lng: 13.4185 })).toBe(expected);
 });
 
 it('computes the bounds of a geohash', () => {
   expect(getTileBounds('u33')).toEqual({ south: 52.03125, west: 12.65625, north: 53.4375, east: 14.0625 });
+});
+
+it('computes the bounds of a quadrant', () => {
+  expect(getTileBounds('u33B')).toEqual({ south: 52.03125, west: 13.359375, north: 52.734375, east: 14.0625 });
 });

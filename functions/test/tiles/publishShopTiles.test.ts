@@ -134,7 +134,7 @@ describe('with a published manifest', () => {
     await writeAndPublishShops(...shops);
 
     const shopCounts = Object.entries(await readShopIdsByTile()).map(([tileId, ids]) => [tileId, ids.length]);
-    expect(Object.fromEntries(shopCounts)).toEqual({ u336: 1300, u33d: 1301 });
+    expect(Object.fromEntries(shopCounts)).toEqual({ u33A: 1300, u33B: 1301 });
     expect(await readDocument('shopTiles/u33')).toBeUndefined();
   });
 

@@ -3,8 +3,8 @@
 import {
   findTileId,
   groupBy,
-  groupShopsByGeohash,
-  ROOT_TILE_PRECISION,
+  groupShopsByTileId,
+  ROOT_TILE_ID_LENGTH,
   TILE_FORMAT_VERSION,
   type ShopSummary,
 } from '@drehpunkt/domain';
@@ -79,12 +79,12 @@ async function publishShops(db: Firestore, snapshot: ManifestSnapshot, shopIds: 
 }
 
 async function publishAllShops(db: Firestore, snapshot: ManifestSnapshot): Promise<void> {
-  const shopsByGeohash = groupShopsByGeohash(await readAllShopSummaries(db), ROOT_TILE_PRECISION);
+  const shopsByRootId = groupShopsByTileId(await readAllShopSummaries(db), ROOT_TILE_ID_LENGTH);
   for (const tileId of Object.keys(snapshot.manifest.tiles)) {
-    const geohash = tileId.slice(0, ROOT_TILE_PRECISION);
-    if (!shopsByGeohash.has(geohash)) shopsByGeohash.set(geohash, []);
+    const rootId = tileId.slice(0, ROOT_TILE_ID_LENGTH);
+    if (!shopsByRootId.has(rootId)) shopsByRootId.set(rootId, []);
   }
-  await replaceAreas(db, snapshot, shopsByGeohash);
+  await replaceAreas(db, snapshot, shopsByRootId);
 }
 
 /** Derives all tiles from `shops`, whether or not the shops are marked as changed. */

@@ -48,16 +48,16 @@ function createTileDocument(tile: EncodedTile): ShopTile {
   return { ...tile, formatVersion: TILE_FORMAT_VERSION, version: hash.slice(0, VERSION_LENGTH) };
 }
 
-/** Adds the writes that make `shops` the content of the area `geohash` to `batch` and `tiles`. Returns their size. */
+/** Adds the writes that make `shops` the content of the area `areaId` to `batch` and `tiles`. Returns their size. */
 function stageArea(
   db: Firestore,
   batch: WriteBatch,
   tiles: TileManifest['tiles'],
-  [geohash, shops]: [string, ShopSummary[]],
+  [areaId, shops]: [string, ShopSummary[]],
 ): number {
-  const areaTiles = buildTiles(shops, geohash.length).map(createTileDocument);
+  const areaTiles = buildTiles(shops, areaId.length).map(createTileDocument);
   for (const tileId of Object.keys(tiles)) {
-    if (!tileId.startsWith(geohash) || areaTiles.some((tile) => tile.id === tileId)) continue;
+    if (!tileId.startsWith(areaId) || areaTiles.some((tile) => tile.id === tileId)) continue;
     batch.delete(getTileReference(db, tileId));
     delete tiles[tileId];
   }
@@ -85,19 +85,19 @@ async function commitWithManifest(
 }
 
 /**
- * Replaces all tiles within each geohash. Every commit writes the manifest and fails if another run has written it
+ * Replaces all tiles within each area, which a tile id names. Every commit writes the manifest and fails if another run has written it
  * since `snapshot`. The manifest is written even when no tile changed, so that a run with older data fails too.
  */
 export async function replaceAreas(
   db: Firestore,
   snapshot: ManifestSnapshot,
-  shopsByGeohash: Map<string, ShopSummary[]>,
+  shopsByAreaId: Map<string, ShopSummary[]>,
 ): Promise<ManifestSnapshot> {
   const tiles = { ...snapshot.manifest.tiles };
   let committed = snapshot;
   let batch = db.batch();
   let batchBytes = 0;
-  for (const area of shopsByGeohash) {
+  for (const area of shopsByAreaId) {
     batchBytes += stageArea(db, batch, tiles, area);
     if (batchBytes < COMMIT_THRESHOLD_BYTES) continue;
     // Only the last commit sets the format version, so that an interrupted rebuild starts again.
