@@ -1,5 +1,5 @@
 import { BERLIN_POSITION } from '../support/app';
-import { createTestShop, db } from '../support/backend';
+import { createTestShop } from '../support/backend';
 import { startSwipe } from '../support/gestures';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
 import { createWatcher } from '../support/watchlist';
