@@ -25,7 +25,7 @@ interface Viewport {
 }
 
 export interface ShopGrid {
-  /** The non-empty cells of the viewport and of a margin of one cell around it. */
+  /** The non-empty cells that intersect the viewport. They extend up to one cell past its edges. */
   cells: ShopCell[];
   /** Shops in the viewport that match the filter. */
   matchCount: number;
@@ -50,10 +50,10 @@ export function buildShopGrid(shops: readonly CatalogShop[], viewport: Viewport,
   const { south, west, north, east } = viewport.bounds;
   const cellWidth = getCellWidthDegrees(viewport);
   const cellHeight = cellWidth * CELL_ASPECT_RATIO;
-  const gridSouth = (Math.floor(south / cellHeight) - 1) * cellHeight;
-  const gridWest = (Math.floor(west / cellWidth) - 1) * cellWidth;
-  const gridNorth = (Math.ceil(north / cellHeight) + 1) * cellHeight;
-  const gridEast = (Math.ceil(east / cellWidth) + 1) * cellWidth;
+  const gridSouth = Math.floor(south / cellHeight) * cellHeight;
+  const gridWest = Math.floor(west / cellWidth) * cellWidth;
+  const gridNorth = Math.ceil(north / cellHeight) * cellHeight;
+  const gridEast = Math.ceil(east / cellWidth) * cellWidth;
   const columnCount = Math.round((gridEast - gridWest) / cellWidth);
 
   const sumsByCellIndex: CellSums[] = [];

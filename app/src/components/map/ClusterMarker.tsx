@@ -1,4 +1,4 @@
-import type { ShopCell } from '@drehpunkt/domain';
+import type { Language, ShopCell } from '@drehpunkt/domain';
 import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { getFormatters } from '../../i18n/formatters';
@@ -15,6 +15,24 @@ interface ClusterMarkerProps {
   onPress?: (cell: ShopCell) => void;
 }
 
+interface ClusterTexts {
+  countText: string;
+  label: string;
+}
+
+const textsByKey = new Map<string, ClusterTexts>();
+
+/** Cached, because plural resolution and number formatting are slow and most counts recur. */
+function getClusterTexts(shopCount: number, language: Language): ClusterTexts {
+  const key = `${language} ${shopCount}`;
+  const texts = textsByKey.get(key) ?? {
+    countText: getFormatters(language).formatCount(shopCount),
+    label: formatClusterLabel(shopCount, language),
+  };
+  textsByKey.set(key, texts);
+  return texts;
+}
+
 /** Every pan creates new cells, most of which hold the same shops as before. */
 function arePropsEqual(previous: ClusterMarkerProps, next: ClusterMarkerProps): boolean {
   const nextShops = next.cell.shops;
@@ -29,7 +47,7 @@ export const ClusterMarker = memo(function ClusterMarker({ cell, onPress }: Clus
   const { MapMarker } = useServices();
   const { colorScheme, language } = useTheme();
   const styles = useStyles();
-  const countText = getFormatters(language).formatCount(cell.shops.length);
+  const { countText, label } = getClusterTexts(cell.shops.length, language);
   const diameterDp = Math.max(SIZES.touchTarget, FRAME_WIDTH_DP + countText.length * CHARACTER_WIDTH_DP);
 
   return (
@@ -37,7 +55,7 @@ export const ClusterMarker = memo(function ClusterMarker({ cell, onPress }: Clus
       key={`${countText} ${colorScheme}`}
       lat={cell.lat}
       lng={cell.lng}
-      label={formatClusterLabel(cell.shops.length, language)}
+      label={label}
       widthDp={diameterDp}
       heightDp={diameterDp}
       anchor="center"
