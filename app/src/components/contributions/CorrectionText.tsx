@@ -70,7 +70,7 @@ function formatWeek(t: TFunction, { formatWeekday }: Formatters, intervals: Open
   return firstWeekdays.map((firstWeekday, index) => {
     const lastWeekday = (firstWeekdays[index + 1] ?? WEEKDAYS.length) - 1;
     const weekdays = lastWeekday === firstWeekday ? [firstWeekday] : [firstWeekday, lastWeekday];
-    return `${weekdays.map((weekday) => formatWeekday(weekday, 'shortWeekday')).join('–')} ${dayTexts[firstWeekday]}`;
+    return `${weekdays.map((weekday) => formatWeekday(weekday, 'shortWeekday')).join('–')}: ${dayTexts[firstWeekday]}`;
   });
 }
 

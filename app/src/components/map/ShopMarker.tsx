@@ -1,4 +1,5 @@
-import { getOpenPredicate, type OpeningHours, type ShopSummary } from '@drehpunkt/domain';
+import { getOpenPredicate, type ShopSummary } from '@drehpunkt/domain';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, type ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { useNow } from '../../catalog/useNow';
 import { getFormatters } from '../../i18n/formatters';
 import { useServices } from '../../services/appServices';
 import { createStylesHook, RADII, SIZES, useTheme } from '../../theme';
-import { formatShopLabel, type OpenState } from './markerLabels';
+import { formatShopLabel, type PinState } from './markerLabels';
 import { MARKER_Z_INDEXES } from './markerLayers';
 
 const ICON_SIZE_DP = 13;
@@ -18,14 +19,15 @@ const CHARACTER_WIDTH_DP = 8;
 const FRAME_WIDTH_DP = 18;
 const SELECTED_SCALE = 1.3;
 
-function getOpenState(hours: OpeningHours, now: Date): OpenState {
+function getPinState({ hours, isPending }: ShopSummary, now: Date): PinState {
+  if (isPending) return 'pending';
   if (hours.intervals.length === 0) return 'unknown';
   return getOpenPredicate(now)(hours) ? 'open' : 'closed';
 }
 
-function computePinWidthDp(amount: string | null, openState: OpenState): number {
+function computePinWidthDp(amount: string | null, pinState: PinState): number {
   const priceWidthDp = amount === null ? ICON_SIZE_DP : amount.length * CHARACTER_WIDTH_DP;
-  return FRAME_WIDTH_DP + priceWidthDp + (openState === 'open' ? 0 : ICON_SIZE_DP + GAP_DP);
+  return FRAME_WIDTH_DP + priceWidthDp + (pinState === 'open' ? 0 : ICON_SIZE_DP + GAP_DP);
 }
 
 interface ShopMarkerProps {
@@ -38,18 +40,18 @@ export const ShopMarker = memo(function ShopMarker({ shop, isSelected, onPress }
   const { MapMarker } = useServices();
   const { colors, colorScheme, language } = useTheme();
   const styles = useStyles();
-  const openState = getOpenState(shop.hours, useNow());
+  const pinState = getPinState(shop, useNow());
   const amount = shop.priceCents === null ? null : getFormatters(language).formatAmount(shop.priceCents);
-  const width = computePinWidthDp(amount, openState);
-  const fill = openState === 'open' ? styles.open : styles.inactive;
-  const layer = openState === 'open' ? 'openShop' : 'inactiveShop';
+  const width = computePinWidthDp(amount, pinState);
+  const fill = pinState === 'open' ? styles.open : styles.inactive;
+  const layer = pinState === 'open' ? 'openShop' : 'inactiveShop';
 
   return (
     <MapMarker
-      key={`${amount} ${openState} ${colorScheme}`}
+      key={`${amount} ${pinState} ${colorScheme}`}
       lat={shop.lat}
       lng={shop.lng}
-      label={formatShopLabel(shop, openState, language)}
+      label={formatShopLabel(shop, pinState, language)}
       widthDp={Math.max(SIZES.touchTarget, Math.ceil(isSelected ? width * SELECTED_SCALE : width))}
       heightDp={SIZES.touchTarget}
       anchor="bottom"
@@ -58,8 +60,9 @@ export const ShopMarker = memo(function ShopMarker({ shop, isSelected, onPress }
     >
       <View style={[styles.pin, isSelected && styles.selectedPin]}>
         <View style={[styles.pill, fill, { width }, isSelected && styles.selectedPill]}>
-          {openState === 'closed' && <Moon size={ICON_SIZE_DP} color={colors.textOnMarker} />}
-          {openState === 'unknown' && (
+          {pinState === 'closed' && <Moon size={ICON_SIZE_DP} color={colors.textOnMarker} />}
+          {pinState === 'pending' && <Hourglass size={ICON_SIZE_DP} color={colors.textOnMarker} />}
+          {pinState === 'unknown' && (
             <Text allowFontScaling={false} style={styles.text}>
               ?
             </Text>

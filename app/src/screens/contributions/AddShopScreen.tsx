@@ -1,8 +1,9 @@
-import type { Coordinates } from '@drehpunkt/domain';
+import { computeDistanceMeters, type Coordinates } from '@drehpunkt/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocationStore } from '../../catalog/locationStore';
+import { getMapCenter, useMapStore } from '../../catalog/mapStore';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useBackHandler } from '../../components/overlays/useBackHandler';
 import type { StackScreenProps } from '../../routes';
@@ -13,12 +14,24 @@ import { PositionStep } from './addShop/PositionStep';
 import { useAddShopForm } from './addShop/useAddShopForm';
 import { GuestScreen } from './GuestScreen';
 
+/** About 110 km. The centre of a map that shows more is no useful place to start at street level. */
+const OVERVIEW_HEIGHT_DEGREES = 1;
+
+function isOverviewCenter(position: Coordinates): boolean {
+  const { north, south } = useMapStore.getState().visibleBounds;
+  return north - south > OVERVIEW_HEIGHT_DEGREES && computeDistanceMeters(position, getMapCenter()) === 0;
+}
+
+function getInitialPosition(requested: Coordinates | undefined): Coordinates | null {
+  return requested && !isOverviewCenter(requested) ? requested : useLocationStore.getState().position;
+}
+
 export function AddShopScreen({ route }: StackScreenProps<'AddShop'>): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
   // The form outlives the steps, so that moving the pin keeps the input.
   const addShopForm = useAddShopForm();
-  const [position, setPosition] = useState(() => route.params?.position ?? useLocationStore.getState().position);
+  const [position, setPosition] = useState(() => getInitialPosition(route.params?.position));
   const [isPositionConfirmed, setIsPositionConfirmed] = useState(false);
 
   function confirmPosition(pinPosition: Coordinates): void {

@@ -4,8 +4,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNearbyShops } from '../../../api/nearbyShops';
+import { Chip } from '../../../components/controls/Chip';
 import { AppText } from '../../../components/display/AppText';
+import { Field } from '../../../components/forms/Field';
 import { FormPriceField } from '../../../components/forms/FormPriceField';
+import { Row } from '../../../components/layout/Row';
 import { FactsEditor } from '../../../components/shops/FactsEditor';
 import { HoursEditor } from '../../../components/shops/HoursEditor';
 import { QueryStates } from '../../../components/states/QueryStates';
@@ -55,23 +58,34 @@ function PriceFields({ menuItems }: { menuItems: MenuItem[] }): ReactNode {
   const { field } = useController({ control, name: 'menuItem' });
   if (menuItems.length === 0) return <AppText color="textSecondary">{t('contributions.report.emptyMenu')}</AppText>;
 
-  function selectMenuItem(menuItemId: string): void {
-    const menuItem = menuItems.find(({ id }) => id === menuItemId);
+  function selectMenuItem(menuItem: MenuItem): void {
     field.onChange(menuItem);
-    setValue('price', menuItem?.price ? formatAmount(menuItem.price.priceCents) : '');
+    setValue('price', menuItem.price ? formatAmount(menuItem.price.priceCents) : '');
   }
 
-  const options = menuItems.map((menuItem) => ({
-    id: menuItem.id,
-    title: formatDish(menuItem),
-    subtitle: menuItem.price
-      ? t('visit.price.reference', { price: formatPrice(menuItem.price.priceCents) })
-      : t('common.shop.noPrice'),
-  }));
+  const currentPrice = field.value?.price;
   return (
     <>
-      <RadioList options={options} selectedId={field.value?.id} onSelect={({ id }) => selectMenuItem(id)} />
-      <FormPriceField control={control} name="price" label={t('contributions.report.price')} selectTextOnFocus />
+      <Field label={t('facts.price.dish')}>
+        <Row role="radiogroup" gap="sm" isWrapping>
+          {menuItems.map((menuItem) => (
+            <Chip
+              key={menuItem.id}
+              role="radio"
+              label={formatDish(menuItem)}
+              isSelected={menuItem.id === field.value?.id}
+              onPress={() => selectMenuItem(menuItem)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <FormPriceField
+        control={control}
+        name="price"
+        label={t('contributions.report.price')}
+        hint={currentPrice ? t('visit.price.reference', { price: formatPrice(currentPrice.priceCents) }) : undefined}
+        selectTextOnFocus
+      />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { TextButton } from '../../../components/controls/TextButton';
 import { AppText } from '../../../components/display/AppText';
+import { Column } from '../../../components/layout/Column';
 import { Screen } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
 import { ErrorBanner } from '../../../components/states/ErrorBanner';
@@ -58,18 +59,20 @@ export function ShopIssueForm({ header, target, initialIssue, listing }: ShopIss
   const position = useWatch({ control, name: 'position' });
   const [isChoosingIssue, setIsChoosingIssue] = useState(initialIssue === undefined);
   const scrollRef = useScrollToNoteError(formState);
+  // The map's rounding makes `position` dirty even if the pin has not moved.
   const hasInput = Object.keys(formState.dirtyFields).some((name) => name !== 'issue' && name !== 'position');
-  const { isPending, error, sendReport } = useIssueReport(hasInput);
+  const hasMovedPin = position !== null && !isCorrectionUnchanged({ kind: 'position', ...position }, listing);
+  const { isPending, error, sendReport } = useIssueReport(hasInput || hasMovedPin);
 
   const submitForm = form.handleSubmit((values) => {
-    const correction = createCorrection(values);
-    if (correction && isCorrectionUnchanged(correction, listing)) {
-      form.setError('root', { message: 'correction-unchanged' });
-    } else if (values.text === '' && isReportTextRequired(issue, correction)) {
-      form.setError('text', { message: 'required' });
-    } else {
-      sendReport({ target, issue, text: values.text, correction });
-    }
+    const proposal = createCorrection(values);
+    const isUnchanged = proposal !== null && isCorrectionUnchanged(proposal, listing);
+    const correction = isUnchanged ? null : proposal;
+    const { text } = values;
+
+    if (text !== '' || !isReportTextRequired(issue, correction)) sendReport({ target, issue, text, correction });
+    else if (isUnchanged) form.setError('root', { message: 'correction-unchanged' });
+    else form.setError('text', { message: 'required' });
   });
 
   function selectIssue({ id }: { id: string }): void {
@@ -93,7 +96,9 @@ export function ShopIssueForm({ header, target, initialIssue, listing }: ShopIss
   }
 
   const changeButton = (
-    <TextButton label={t('contributions.report.changeIssue')} onPress={() => setIsChoosingIssue(true)} />
+    <Column>
+      <TextButton label={t('contributions.report.changeIssue')} onPress={() => setIsChoosingIssue(true)} />
+    </Column>
   );
   const footer = (
     <>

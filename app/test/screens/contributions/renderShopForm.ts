@@ -1,0 +1,29 @@
+import { createStandardMenuItem } from '@drehpunkt/domain';
+import { createHoursFixture, createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
+import { screen } from '@testing-library/react-native';
+import { advanceTimers, renderApp } from '../../support/renderApp';
+
+export const FRIDAY_HOURS = { weekday: 4, opens: '11:00', closes: '02:00' };
+
+const PRICE = { priceCents: 700, source: 'community', reportCount: 1, reportDate: '2027-01-09' } as const;
+const DOCUMENTS = {
+  'shops/shop-1': createShopFixture({ postcode: '10999', halal: true, price: PRICE }),
+  'shops/shop-1/menuItems/doner-veal': { ...createStandardMenuItem('shop-1', 'doner', 'veal'), price: PRICE },
+  'openingHours/shop-1': createHoursFixture(FRIDAY_HOURS),
+};
+
+/** Renders a form about `shop-1`, whose only dish is a veal döner for €7.00, for a signed-in user. */
+export async function renderShopForm(options) {
+  const app = await renderApp({ currentUser: createUserFixture(), documents: DOCUMENTS, ...options });
+
+  async function pressControl(role, name) {
+    await app.user.press(await screen.findByRole(role, { name }));
+    await advanceTimers();
+  }
+
+  return {
+    ...app,
+    pressButton: (name) => pressControl('button', name),
+    selectRadio: (name) => pressControl('radio', name),
+  };
+}
