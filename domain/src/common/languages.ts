@@ -8,7 +8,8 @@ export const LOCALES: Record<Language, string> = {
   tr: 'tr-TR',
   fr: 'fr-FR',
   es: 'es-ES',
-  ar: 'ar-u-nu-latn',
+  // This locale has Latin digits by default. Hermes on iOS drops a `-u-nu-latn` extension.
+  ar: 'ar-EH',
   hi: 'hi-IN',
 };
 

@@ -27,6 +27,8 @@ export const LIMITS = {
 
   friends: 300,
   outgoingFriendRequests: 50,
+  friendRequestsPerDay: 100,
+  blockedUsers: 300,
 
   intervalsPerDay: 3,
   closureDays: 60,
@@ -41,4 +43,7 @@ export const LIMITS = {
   directPriceReportsPerDay: 20,
   factVotesPerDay: 100,
   duplicateShopRadiusMeters: 30,
+
+  exportsPerDay: 5,
+  exportLinkLifetimeDays: 7,
 } as const;
