@@ -46,6 +46,9 @@ test('check 1: a fresh install with location allowed centres the map on a live l
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: BERLIN_POSITION.lat, longitude: BERLIN_POSITION.lng });
   await page.getByRole('button', { name: 'Use my location' }).click();
+  // Chromium delivers an emulated position once, and the permission request has consumed it.
+  await expect(getMap(page)).toBeVisible();
+  await page.context().setGeolocation({ latitude: BERLIN_POSITION.lat, longitude: BERLIN_POSITION.lng });
 
   const dot = page.getByRole('img', { name: 'Your location' });
   await expect.poll(() => getOffsetFromCenter(page, dot)).toEqual({ x: expect.closeTo(0), y: expect.closeTo(0) });

@@ -1,4 +1,4 @@
-import { groupBy, type Bounds, type Coordinates } from '../common';
+import { groupBy } from '../common';
 import type { ShopSummary } from '../shops';
 import { encodeTilePayload } from './tileFormat';
 import { computeTileId, MAX_TILE_ID_LENGTH, ROOT_TILE_ID_LENGTH } from './tileIds';
