@@ -1,1 +1,2 @@
+export * from './confirmationSchema';
 export * from './contract';

@@ -33,9 +33,9 @@ export function createS3MediaStore({ endpoint, bucket, ...credentials }: S3Setti
   return {
     upload: ({ bytes, contentType }, path) =>
       sendRequest(path, { method: 'PUT', body: new Uint8Array(bytes), headers: { 'content-type': contentType } }),
-    async getUrl(path) {
+    async getUrl(path, lifetimeSeconds = URL_LIFETIME_SECONDS) {
       const url = getObjectUrl(path);
-      url.searchParams.set('X-Amz-Expires', String(URL_LIFETIME_SECONDS));
+      url.searchParams.set('X-Amz-Expires', String(lifetimeSeconds));
       return (await client.sign(url, { aws: { signQuery: true } })).url;
     },
     delete: (path) => sendRequest(path, { method: 'DELETE' }),

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { object, string } from 'yup';
 import type { AccountServices } from '../../services/account';
+import { exportFiles } from './exportFiles';
 
 const expoConfigSchema = object({
   version: string().required(),
@@ -11,5 +12,5 @@ const expoConfigSchema = object({
 
 export function createNativeAccountServices(): AccountServices {
   const { version, extra } = expoConfigSchema.validateSync(Constants.expoConfig);
-  return { operator: extra.operator, appVersion: version };
+  return { operator: extra.operator, appVersion: version, exportFiles };
 }

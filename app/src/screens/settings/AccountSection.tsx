@@ -3,12 +3,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { Section } from '../../components/layout/Section';
 import { useStackNavigation } from '../../routes';
-import { useTheme } from '../../theme';
+import { ActionRow } from './ActionRow';
+import { ExportRow } from './ExportRow';
 import { useSignOut } from './useSignOut';
 
 export function AccountSection({ userId }: { userId: string }): ReactNode {
@@ -24,6 +24,7 @@ export function AccountSection({ userId }: { userId: string }): ReactNode {
           title={t('settings.blockedUsers')}
           onPress={() => navigation.navigate('BlockedUsers')}
         />
+        <ExportRow />
         <SignOutRow userId={userId} />
         <ListRow
           icon={Trash}
@@ -38,16 +39,7 @@ export function AccountSection({ userId }: { userId: string }): ReactNode {
 
 function SignOutRow({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { signOut, isSigningOut } = useSignOut(userId);
 
-  return (
-    <ListRow
-      icon={LogOut}
-      tone="neutral"
-      title={t('settings.signOut.action')}
-      trailing={isSigningOut ? <ActivityIndicator color={colors.textMuted} /> : null}
-      onPress={isSigningOut ? undefined : signOut}
-    />
-  );
+  return <ActionRow icon={LogOut} title={t('settings.signOut.action')} isPending={isSigningOut} onPress={signOut} />;
 }

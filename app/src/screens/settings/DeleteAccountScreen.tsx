@@ -1,5 +1,36 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/display/AppText';
+import { Column } from '../../components/layout/Column';
+import { ListCard } from '../../components/layout/ListCard';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useCurrentUser } from '../../session/sessionStore';
+import { GuestProfile } from '../profile/ProfileStates';
+import { DeleteAccountForm } from './DeleteAccountForm';
+import { DeletionSummary } from './DeletionSummary';
+import { ExportRow } from './ExportRow';
+import { useAccountDeletion } from './useAccountDeletion';
 
 export function DeleteAccountScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const deletion = useAccountDeletion();
+  const header = <StackHeader title={t('settings.deleteAccount')} />;
+
+  if (!user && !deletion.isDeleting) return <GuestProfile header={header} />;
+  return (
+    <Screen header={header} footer={<DeleteAccountForm deletion={deletion} />}>
+      <Column gap="xs">
+        <AppText role="heading" variant="title">
+          {t('settings.deletion.title')}
+        </AppText>
+        <AppText color="textSecondary">{t('settings.deletion.message')}</AppText>
+      </Column>
+      <DeletionSummary />
+      <ListCard>
+        <ExportRow />
+      </ListCard>
+    </Screen>
+  );
 }

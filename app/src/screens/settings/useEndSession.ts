@@ -11,7 +11,7 @@ import { useOrderStore } from '../order/orderStore';
  * connection. `useWatchlistSync` and `usePushRegistration` remove the watchlist and the push token when the session ends.
  */
 export function useEndSession(): (userId: string) => Promise<void> {
-  const { backend } = useServices();
+  const { backend, exportFiles } = useServices();
   const queryClient = useQueryClient();
   const visitQueue = useVisitQueue();
 
@@ -20,7 +20,7 @@ export function useEndSession(): (userId: string) => Promise<void> {
     clearCurrentUser();
     clearRecentSearches();
     useOrderStore.setState(useOrderStore.getInitialState());
-    await Promise.all([visitQueue.eraseVisits(userId), Image.clearDiskCache()]);
+    await Promise.all([visitQueue.eraseVisits(userId), exportFiles.deleteFiles(), Image.clearDiskCache()]);
     // The reset is synchronous. Its promise waits for the refetch of the screens that are still mounted.
     void queryClient.resetQueries();
   };

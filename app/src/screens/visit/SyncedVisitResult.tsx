@@ -21,12 +21,12 @@ export function SyncedVisitResult({ result }: { result: VisitResult }): ReactNod
   const isLastPage = pageIndex >= earnedAchievementCodes.length - 1;
 
   const footer = <ResultFooter result={result} onNext={isLastPage ? null : () => setPageIndex(pageIndex + 1)} />;
-  const factQuestions = isLastPage && <FactQuestions shopId={visit.shopId} />;
+  const followUpOffers = isLastPage && <FollowUpOffers shopId={visit.shopId} />;
 
   if (code) {
     return (
       <AchievementCelebration key={code} code={code} footer={footer}>
-        {factQuestions}
+        {followUpOffers}
       </AchievementCelebration>
     );
   }
@@ -40,15 +40,29 @@ export function SyncedVisitResult({ result }: { result: VisitResult }): ReactNod
       >
         <VisitSummaryCard visit={result.isPriceRefused ? { ...visit, priceCents: null } : visit} />
       </EmptyState>
-      {factQuestions}
+      {followUpOffers}
     </Screen>
+  );
+}
+
+function FollowUpOffers({ shopId }: { shopId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+
+  return (
+    <>
+      <Button
+        label={t('visit.saved.reportMenuItems')}
+        onPress={() => navigation.navigate('ReportMenuItem', { shopId })}
+      />
+      <FactQuestions shopId={shopId} />
+    </>
   );
 }
 
 function ResultFooter({ result, onNext }: { result: VisitResult; onNext: (() => void) | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { shopId, shopName } = result.visit;
 
   return (
     <>
@@ -57,17 +71,10 @@ function ResultFooter({ result, onNext }: { result: VisitResult; onNext: (() => 
           tone="accent"
           icon={Euro}
           title={t('visit.saved.priceRefusedTitle')}
-          message={t('visit.saved.priceRefusedMessage', { shop: shopName })}
+          message={t('visit.saved.priceRefusedMessage', { shop: result.visit.shopName })}
         />
       )}
-      {onNext ? (
-        <Button label={t('visit.saved.nextAchievement')} onPress={onNext} />
-      ) : (
-        <Button
-          label={t('visit.saved.reportMenuItems')}
-          onPress={() => navigation.navigate('ReportMenuItem', { shopId })}
-        />
-      )}
+      {onNext && <Button label={t('visit.saved.nextAchievement')} onPress={onNext} />}
       <Button variant="plain" label={t('common.actions.done')} onPress={navigation.goBack} />
     </>
   );

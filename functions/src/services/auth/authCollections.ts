@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
-import type { DocumentReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query, Timestamp } from 'firebase-admin/firestore';
 import { getCollection, type Collection } from '../../integrations/firestore';
 
 /** The document `emailAccounts/{hashEmail(email)}`. Firebase Authentication never receives the address. */
 export interface EmailAccount {
   email: string;
   userId: string;
+  /** TTL field, present until `createAccount` runs, so that an abandoned sign-up leaves no address behind. */
+  expiresAt?: Timestamp;
 }
 
 /** The document `signInCodes/{hashEmail(email)}`. */
@@ -30,6 +32,11 @@ export function hashEmail(email: string): string {
 
 export function getEmailAccountCollection(db: Firestore): Collection<EmailAccount> {
   return getCollection(db, 'emailAccounts');
+}
+
+/** Matches at most one document. */
+export function queryEmailAccount(db: Firestore, userId: string): Query<EmailAccount> {
+  return getEmailAccountCollection(db).where('userId', '==', userId).limit(1);
 }
 
 export function getSignInCodeCollection(db: Firestore): Collection<SignInCode> {

@@ -1,7 +1,8 @@
 import { AppError, createEmptyProfile, createUser, type CreateAccountRequest, type User } from '@drehpunkt/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getProfileCollection, getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
-import { getEmailAccountCollection, getHandleReference } from './authCollections';
+import { getHandleReference, queryEmailAccount } from './authCollections';
 
 /** Idempotent: a retry after a lost response returns the existing user. */
 export function createAccount(
@@ -17,14 +18,15 @@ export function createAccount(
     if (existingUser) return existingUser;
 
     // A deleted account's ID token stays valid for up to an hour, but its address is already unlinked.
-    const emailAccounts = await transaction.get(getEmailAccountCollection(db).where('userId', '==', userId).limit(1));
-    if (emailAccounts.empty) throw new AppError('unauthenticated', `No address is linked to userId ${userId}`);
+    const [emailAccount] = (await transaction.get(queryEmailAccount(db, userId))).docs;
+    if (!emailAccount) throw new AppError('unauthenticated', `No address is linked to userId ${userId}`);
 
     if ((await transaction.get(handleReference)).exists) {
       throw new AppError('handle-taken', `handle ${request.handle} is reserved by another user`);
     }
 
     const user = createUser({ ...request, id: userId, createdAtMs: now.getTime() });
+    transaction.update(emailAccount.ref, { expiresAt: FieldValue.delete() });
     transaction.create(userReference, user);
     transaction.create(handleReference, { handle: user.handle, userId });
     transaction.create(getProfileCollection(db).doc(userId), createEmptyProfile(user));

@@ -1,11 +1,20 @@
 import { randomUUID, timingSafeEqual } from 'node:crypto';
-import { AppError, LIMITS, type VerifySignInCodeRequest, type VerifySignInCodeResponse } from '@drehpunkt/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import {
+  AppError,
+  DAY_MS,
+  LIMITS,
+  type VerifySignInCodeRequest,
+  type VerifySignInCodeResponse,
+} from '@drehpunkt/domain';
+import { Timestamp } from 'firebase-admin/firestore';
 import { getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { requireQuota, type RateLimit } from '../rateLimits';
 import { getEmailAccountCollection, getSignInCodeCollection, hashEmail, type SignInCode } from './authCollections';
 import { computeKeyedHash } from './keyedHash';
+
+/** The time between a verified code and `createAccount`, after which the address is deleted. */
+const SIGN_UP_LIFETIME_MS = DAY_MS;
 
 const FAILURE_LIMIT: RateLimit = {
   errorCode: 'sign-in-daily-limit',
@@ -20,7 +29,7 @@ export async function verifySignInCode(
   const isCorrect = await redeemCode(context, email, code);
   if (!isCorrect) throw new AppError('code-incorrect', 'code does not match the stored hash');
 
-  const userId = await findOrCreateUserId(context.db, email);
+  const userId = await findOrCreateUserId(context, email);
   const [customToken, userSnapshot] = await Promise.all([
     context.auth.createCustomToken(userId),
     getUserCollection(context.db).doc(userId).get(),
@@ -59,15 +68,15 @@ function requireRedeemableCode(stored: SignInCode | undefined, now: Date): SignI
   return stored;
 }
 
-function findOrCreateUserId(db: Firestore, email: string): Promise<string> {
+function findOrCreateUserId({ db, now }: ServiceContext, email: string): Promise<string> {
   const reference = getEmailAccountCollection(db).doc(hashEmail(email));
 
   return db.runTransaction(async (transaction) => {
     const account = (await transaction.get(reference)).data();
-    if (account) return account.userId;
+    if (account && !account.expiresAt) return account.userId;
 
-    const userId = randomUUID();
-    transaction.create(reference, { email, userId });
+    const userId = account?.userId ?? randomUUID();
+    transaction.set(reference, { email, userId, expiresAt: Timestamp.fromMillis(now.getTime() + SIGN_UP_LIFETIME_MS) });
     return userId;
   });
 }

@@ -57,7 +57,7 @@ export function DishField({ control, shopId }: { control: Control<VisitFormValue
           <RadioChips
             options={MEATS}
             value={choice?.meat}
-            getLabel={(meat) => t(meat === 'veggie' ? 'visit.form.veggie' : `common.meats.${meat}`)}
+            getLabel={(meat) => t(`common.meats.${meat}`)}
             onChange={(meat) => field.onChange(createStandardMenuItem(shopId, selectedCategory, meat))}
           />
         )}

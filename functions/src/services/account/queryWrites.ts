@@ -1,0 +1,23 @@
+import type { DocumentData, DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
+
+const BATCH_SIZE = 500;
+
+export function deleteMatches(query: Query): Promise<void> {
+  return writeMatches(query, (batch, reference) => batch.delete(reference));
+}
+
+export function updateMatches(query: Query, fields: DocumentData): Promise<void> {
+  return writeMatches(query, (batch, reference) => batch.update(reference, fields));
+}
+
+async function writeMatches(
+  query: Query,
+  addWrite: (batch: WriteBatch, reference: DocumentReference) => void,
+): Promise<void> {
+  const { docs } = await query.select().get();
+  for (let start = 0; start < docs.length; start += BATCH_SIZE) {
+    const batch = query.firestore.batch();
+    for (const { ref } of docs.slice(start, start + BATCH_SIZE)) addWrite(batch, ref);
+    await batch.commit();
+  }
+}
