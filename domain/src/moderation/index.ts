@@ -1,1 +1,6 @@
+export * from './content';
 export * from './contract';
+export * from './correctedFields';
+export * from './log';
+export * from './queue';
+export * from './schemas';
