@@ -1,5 +1,5 @@
 import { UNKNOWN_HOURS } from '@drehpunkt/domain';
-import { createTestShop, createTestUser, db } from '../support/backend';
+import { callFunctionAs, createTestShop, createTestUser, createUniqueId, db } from '../support/backend';
 import { createOwnedShop } from '../support/ownedShop';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
 import { createPhotoFile } from '../support/visitForm';
@@ -94,9 +94,8 @@ captureDefaultVariant('owner without content', async (scenario) => {
   }
 
   await pressButtons('owner.hours.title');
-  await page
-    .getByRole('button', { name: t('owner.hours.add', { day: 'Montag' }) })
-    .click({ clickCount: 3, delay: 100 });
+  const addButton = page.getByRole('button', { name: t('owner.hours.add', { day: 'Montag' }) });
+  for (let index = 0; index < 3; index++) await addButton.click();
   await captureState('state-overlap', 'errors.hours-overlap');
   await pressButtons('common.actions.back', 'common.discard.confirm');
 
@@ -105,6 +104,39 @@ captureDefaultVariant('owner without content', async (scenario) => {
   await db.doc(`shops/${shop.id}`).update({ ownerId: null });
   await page.context().setOffline(false);
   await captureState('state-non-owner', 'owner.nonOwner.title');
+});
+
+captureDefaultVariant('owner with hidden content', async (scenario) => {
+  const { pressButtons, captureState } = createDriver(scenario);
+  const [{ owner, shop }, eater] = await Promise.all([createOwnedShop(), createTestUser()]);
+  const shopId = shop.id;
+  const visitIds = [createUniqueId('visit'), createUniqueId('visit')];
+  for (const id of visitIds) {
+    await callFunctionAs(eater.id, 'logVisit', {
+      id,
+      shopId,
+      menuItemId: 'doner-veal',
+      stars: 4,
+      visitedAtMs: Date.now(),
+    });
+    await callFunctionAs(owner.id, 'saveReply', { shopId, visitId: id, text: 'Danke, bis bald!' });
+    await callFunctionAs(owner.id, 'createOffer', {
+      shopId,
+      title: 'Çay gratis',
+      validFrom: '2099-03-02',
+      validTo: '2099-03-08',
+    });
+  }
+  const hiddenReason = 'Werbung für ein anderes Geschäft.';
+  const [offer] = await db.collection(`shops/${shopId}/offers`).listDocuments();
+  await offer.update({ status: 'hidden', hiddenReason });
+  await db.doc(`ownerReplies/${visitIds[0]}`).update({ hidden: true, hiddenReason });
+
+  await scenario.launchApp({ userId: owner.id, path: '/owner' });
+  await pressButtons('owner.offers.title');
+  await captureState('hidden-offer', 'owner.hidden');
+  await pressButtons('common.actions.back', 'owner.reviews.title');
+  await captureState('hidden-reply', 'owner.reviews.hidden');
 });
 
 captureDefaultVariant('owner dashboard for a guest', async (scenario) => {

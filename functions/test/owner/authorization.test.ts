@@ -1,5 +1,6 @@
 import { createOwnerHandlers } from '../../src/handlers/ownerHandlers';
 import { readAllDocuments, seedDocument, seedShop, seedUser } from '../support/documents';
+import { callEveryFunction, createExpectedCodes } from '../support/refusals';
 import { db } from '../support/testProject';
 import { createOwnerBackend, OFFER_FIELDS } from './ownerFixtures';
 
@@ -22,18 +23,8 @@ const REQUESTS = {
 
 let backend;
 
-/** Returns each function's error code, or `null` if it succeeded. */
-async function callEveryFunction(userId: string | null) {
-  const codes = {};
-  for (const [name, fields] of Object.entries(REQUESTS)) {
-    const call = backend.callFunction(name, userId, { shopId: 'shop-1', ...fields });
-    codes[name] = await call.then(() => null).catch((error) => error.details.code);
-  }
-  return codes;
-}
-
-function createExpectedCodes(code: string | null) {
-  return Object.fromEntries(Object.keys(REQUESTS).map((name) => [name, code]));
+function callOwnerFunctions(userId: string | null) {
+  return callEveryFunction(backend, REQUESTS, userId, { shopId: 'shop-1' });
 }
 
 beforeEach(async () => {
@@ -51,7 +42,7 @@ it('has a request for every function that requires ownership', () => {
 });
 
 it('accepts every request from the owner', async () => {
-  expect(await callEveryFunction('owner')).toEqual(createExpectedCodes(null));
+  expect(await callOwnerFunctions('owner')).toEqual(createExpectedCodes(REQUESTS, null));
 });
 
 it.each([
@@ -92,7 +83,7 @@ it.each([
   const documents = await readAllDocuments();
   const events = [...backend.enqueuedEvents];
 
-  expect(await callEveryFunction(userId)).toEqual(createExpectedCodes(code));
+  expect(await callOwnerFunctions(userId)).toEqual(createExpectedCodes(REQUESTS, code));
 
   expect(await readAllDocuments()).toEqual(documents);
   expect(backend.enqueuedEvents).toEqual(events);

@@ -1,4 +1,4 @@
-import { findWeekdayError, getBerlinTime, HOUR_MS, LIMITS, WEEKDAYS, type OpeningInterval } from '@drehpunkt/domain';
+import { findWeekdayError, LIMITS, WEEKDAYS, type OpeningInterval } from '@drehpunkt/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,20 +12,15 @@ import { Column } from '../layout/Column';
 import { Divider } from '../layout/Divider';
 import { Row } from '../layout/Row';
 import { CopyHoursButton } from './CopyHoursButton';
-import { getPickerInstant, HoursIntervalRow } from './HoursIntervalRow';
+import { HoursIntervalRow } from './HoursIntervalRow';
 
 interface HoursEditorProps {
   value: OpeningInterval[];
   onChange: (intervals: OpeningInterval[]) => void;
 }
 
-function addHours(time: string, hourCount: number): string {
-  return getBerlinTime(new Date(getPickerInstant(time).getTime() + hourCount * HOUR_MS)).time;
-}
-
-function suggestInterval(weekday: number, previous: OpeningInterval | undefined): OpeningInterval {
-  if (!previous) return { weekday, opens: '11:00', closes: '22:00' };
-  return { weekday, opens: addHours(previous.closes, 2), closes: addHours(previous.closes, 7) };
+function suggestInterval(weekday: number, existingCount: number): OpeningInterval {
+  return { weekday, opens: existingCount === 0 ? '11:00' : '17:00', closes: '22:00' };
 }
 
 /** Edits the weekly intervals, and shows each error of `openingIntervalsSchema` at its weekday. */
@@ -72,7 +67,7 @@ function WeekdayEditor({ value, onChange, weekday }: HoursEditorProps & { weekda
             variant="plain"
             color="accentText"
             label={t('owner.hours.add', { day })}
-            onPress={() => onChange([...value, suggestInterval(weekday, dayIntervals.at(-1))])}
+            onPress={() => onChange([...value, suggestInterval(weekday, dayIntervals.length)])}
           />
         )}
       </Row>

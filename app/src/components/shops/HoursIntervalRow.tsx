@@ -18,7 +18,7 @@ interface HoursIntervalRowProps {
   onRemove: () => void;
 }
 
-export function getPickerInstant(time: string): Date {
+function getPickerInstant(time: string): Date {
   return getBerlinInstant(PICKER_DATE, time === '24:00' ? '00:00' : time);
 }
 

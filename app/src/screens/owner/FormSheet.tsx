@@ -19,15 +19,19 @@ interface FormSheetState<Target> {
 export function useFormSheet<Target = undefined>(): FormSheetState<Target> {
   const [target, setTarget] = useState<Target>();
   const [openCount, setOpenCount] = useState(0);
-  const [isOpen, setIsOpen] = useState(false);
+  const [closeCount, setCloseCount] = useState(0);
 
   function openSheet(nextTarget?: Target): void {
     setTarget(nextTarget);
     setOpenCount(openCount + 1);
-    setIsOpen(true);
   }
 
-  return { target, openCount, openSheet, visibility: { isOpen, onClose: () => setIsOpen(false) } };
+  // A slow save of an earlier opening must not close the form that the user has opened since.
+  function closeSheet(): void {
+    setCloseCount((count) => Math.max(count, openCount));
+  }
+
+  return { target, openCount, openSheet, visibility: { isOpen: openCount > closeCount, onClose: closeSheet } };
 }
 
 interface FormSheetProps extends SheetVisibility {

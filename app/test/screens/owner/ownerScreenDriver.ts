@@ -23,6 +23,11 @@ export async function renderOwnerScreen(route: string, { documents = {}, ...opti
   return {
     ...app,
     pressControl,
+    /** Testing Library treats two stacked modal sheets as hiding each other. */
+    async confirmDeletion() {
+      await app.user.press(screen.getByText('Delete', { includeHiddenElements: true }));
+      await advanceTimers(300);
+    },
     enterText: (label: string, text: string) => app.user.paste(screen.getByLabelText(label), text),
     /** `berlinTime` is `YYYY-MM-DDTHH:MM` in winter. */
     async pickTime(fieldName: RegExp, berlinTime: string) {

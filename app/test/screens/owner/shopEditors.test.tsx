@@ -158,11 +158,11 @@ describe('OwnerMenuScreen', () => {
   });
 
   it('removes a dish after a confirmation', async () => {
-    const { pressControl, removeMenuItem } = await renderMenu();
+    const { pressControl, confirmDeletion, removeMenuItem } = await renderMenu();
 
     await pressControl(/Veal Döner/);
     await pressControl('Remove from menu');
-    await pressControl('Delete');
+    await confirmDeletion();
 
     expect(removeMenuItem).toHaveBeenCalledWith({ shopId: 'shop-1', menuItemId: 'doner-veal' });
   });

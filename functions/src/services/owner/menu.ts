@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   AppError,
   createStandardMenuItem,
+  isSameDishName,
   LIMITS,
   type AddMenuItemRequest,
   type MenuItem,
@@ -91,7 +92,7 @@ function createMenuItem({ shopId, name, category, meat }: AddMenuItemRequest): M
 }
 
 function isSameDish(first: MenuItem, second: MenuItem): boolean {
-  const hasSameName = first.name?.toLowerCase() === second.name?.toLowerCase();
+  const hasSameName = isSameDishName(first.name ?? '', second.name ?? '');
   return hasSameName && first.category === second.category && first.meat === second.meat;
 }
 

@@ -1,9 +1,10 @@
 import { CLAIM_ROLES, claimShopSchema, LIMITS, type Claim, type Shop } from '@drehpunkt/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AppText } from '../../../components/display/AppText';
 import { Banner } from '../../../components/display/Banner';
 import { FormRadioChips } from '../../../components/forms/FormRadioChips';
@@ -25,6 +26,7 @@ interface ClaimFormProps {
 export function ClaimForm({ shop, previousClaim, header }: ClaimFormProps): ReactNode {
   const { t } = useTranslation();
   const mutation = useOwnerMutation('claimShop', shop.id, t('owner.claim.sent'));
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const upload = usePhotoUpload('claimProof');
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: yupResolver(claimShopSchema),
@@ -32,15 +34,21 @@ export function ClaimForm({ shop, previousClaim, header }: ClaimFormProps): Reac
   });
   useDiscardConfirmation(Boolean(formState.dirtyFields.phoneNote) || upload.photo !== null);
 
+  // On a small phone, the two required fields lie below the visible area.
+  function scrollToErrors(): void {
+    scrollRef.current?.scrollToEnd();
+  }
+
   function submitForm(): Promise<unknown> {
     setValue('proofPhotoId', upload.photoId ?? '');
-    return handleSubmit((request) => mutation.sendRequest(request))();
+    return handleSubmit((request) => mutation.sendRequest(request), scrollToErrors)();
   }
 
   const status = { error: mutation.error, isPending: mutation.isPending || upload.isUploading };
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       footer={<SubmitControls mutation={status} label={t('owner.claim.submit')} onPress={submitForm} />}
     >
       <ShopHeading shop={shop}>

@@ -1,10 +1,10 @@
-import { addMenuItemSchema, CATEGORIES, MEATS, parsePriceCents, priceTextSchema } from '@drehpunkt/domain';
+import { addMenuItemSchema, parsePriceCents, priceTextSchema } from '@drehpunkt/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormDishChips } from '../../../components/forms/FormDishChips';
 import { FormPriceField } from '../../../components/forms/FormPriceField';
-import { FormRadioChips } from '../../../components/forms/FormRadioChips';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormSheet, type SheetVisibility } from '../FormSheet';
 import { SubmitControls } from '../SubmitControls';
@@ -32,20 +32,7 @@ export function AddDishSheet({ shopId, ...visibility }: SheetVisibility & { shop
       hasChanges={formState.isDirty}
       footer={<SubmitControls mutation={mutation} label={t('owner.menu.addConfirm')} onPress={submitForm} />}
     >
-      <FormRadioChips
-        control={control}
-        name="category"
-        label={t('facts.price.dish')}
-        options={CATEGORIES}
-        getLabel={(category) => t(`common.categories.${category}`)}
-      />
-      <FormRadioChips
-        control={control}
-        name="meat"
-        label={t('common.groups.meats')}
-        options={MEATS}
-        getLabel={(meat) => t(`common.meats.${meat}`)}
-      />
+      <FormDishChips control={control} categoryName="category" meatName="meat" />
       <FormPriceField control={control} name="price" label={t('owner.menu.price')} />
       <FormTextField control={control} name="name" label={t('owner.menu.name')} hint={t('owner.menu.nameHint')} />
     </FormSheet>

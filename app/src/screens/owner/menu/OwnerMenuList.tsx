@@ -1,10 +1,12 @@
-import { CATEGORIES, getPriceExpiryDate, type MenuItem } from '@drehpunkt/domain';
+import { CATEGORIES, getPriceExpiryDate, type CurrentPrice, type MenuItem } from '@drehpunkt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/display/AppText';
+import { Column } from '../../../components/layout/Column';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
+import { VerifiedTag } from '../../../components/shops/VerifiedTag';
 import { useFormatters } from '../../../i18n/formatters';
-import { MenuPrice } from '../../shop/MenuPrice';
 
 interface OwnerMenuListProps {
   menuItems: MenuItem[];
@@ -33,14 +35,20 @@ export function OwnerMenuList({ menuItems, onSelect }: OwnerMenuListProps): Reac
           key={menuItem.id}
           title={formatDish(menuItem)}
           subtitle={describePrice(menuItem)}
-          trailing={
-            menuItem.price ? (
-              <MenuPrice priceCents={menuItem.price.priceCents} isVerified={menuItem.price.source === 'owner'} />
-            ) : undefined
-          }
+          trailing={menuItem.price ? <ItemPrice price={menuItem.price} /> : undefined}
           onPress={() => onSelect(menuItem)}
         />
       ))}
     </ListCard>
+  );
+}
+
+function ItemPrice({ price }: { price: CurrentPrice }): ReactNode {
+  const { formatPrice } = useFormatters();
+  return (
+    <Column align="flex-end">
+      <AppText variant="figure">{formatPrice(price.priceCents)}</AppText>
+      {price.source === 'owner' && <VerifiedTag />}
+    </Column>
   );
 }
