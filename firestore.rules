@@ -66,6 +66,8 @@ service cloud.firestore {
     // Stats and achievements are visible to the user and their friends.
     match /profiles/{userId} {
       allow get: if isCaller(userId) || isFriend(userId);
+      // The ranking reads 30 profiles with one query on `id`.
+      allow list: if isCaller(resource.data.id) || isFriend(resource.data.id);
 
       match /achievements/{code} {
         allow read: if isCaller(userId) || isFriend(userId);
@@ -97,11 +99,6 @@ service cloud.firestore {
     // A friendship or request is visible to its two users.
     match /friendships/{pairId} {
       allow read: if request.auth != null && request.auth.uid in resource.data.userIds;
-    }
-
-    // A block is visible to the blocker only.
-    match /userBlocks/{blockId} {
-      allow read: if isCaller(resource.data.blockerId);
     }
 
     // Contributions are visible to their author and to moderators.

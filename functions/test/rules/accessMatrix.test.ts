@@ -45,7 +45,7 @@ const DOCUMENTS = [
   ['visits/visible', { userId: 'author', hidden: false }, ['author', 'friend']],
   ['visits/hidden', { userId: 'author', hidden: true }, ['author']],
   ['friendships/author_friend', { userIds: ['author', 'friend'] }, ['author', 'friend']],
-  ['userBlocks/1', { blockerId: 'author' }, ['author']],
+  ['userBlocks/1', { blockerId: 'author', blockedId: 'stranger' }, []],
   ['claims/1', { userId: 'author' }, ['author', 'moderator']],
   ['issueReports/1', { userId: 'author' }, ['author', 'moderator']],
   ['submissions/1', { userId: 'author' }, ['author', 'moderator']],

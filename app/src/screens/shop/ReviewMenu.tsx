@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBlockAction } from '../../components/friends/useBlockAction';
 import type { SheetAction } from '../../components/overlays/ActionSheet';
 import { OverflowMenu } from '../../components/overlays/OverflowMenu';
 import { useOpenIssueReport } from '../../components/shops/useOpenIssueReport';
@@ -12,6 +13,7 @@ export function ReviewMenu({ review }: { review: Review }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const openIssueReport = useOpenIssueReport();
+  const blockAction = useBlockAction('blockReviewAuthor', { reviewId: review.id }, review.displayName);
   const visitId = review.id;
 
   function createReportAction(kind: 'review' | 'reply'): SheetAction {
@@ -25,6 +27,7 @@ export function ReviewMenu({ review }: { review: Review }): ReactNode {
   };
   const actions = [review.isOwn ? editAction : createReportAction('review')];
   if (review.replyText !== null) actions.push(createReportAction('reply'));
+  if (!review.isOwn) actions.push(blockAction);
 
   return <OverflowMenu title={t('shop.reviews.menuTitle', { name: review.displayName })} actions={actions} />;
 }

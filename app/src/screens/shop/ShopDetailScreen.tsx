@@ -6,6 +6,7 @@ import { useReviews } from '../../api/reviews';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import type { StackScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
+import { FriendVisits } from './FriendVisits';
 import { InfoSegment } from './InfoSegment';
 import { MenuSegment } from './MenuSegment';
 import { ReviewsSegment } from './ReviewsSegment';
@@ -40,6 +41,7 @@ function AvailableShop({ detail, query }: { detail: ShopDetail; query: QueryStat
       <ShopHeadline detail={detail} />
       <ShopAgeBanner detail={detail} query={query} />
       <ShopNotice detail={detail} />
+      <FriendVisits shopId={shopId} />
       <ShopOffers shopId={shopId} />
       {isActive && (
         <SegmentedControl

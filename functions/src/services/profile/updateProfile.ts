@@ -1,17 +1,17 @@
-import { AppError, type UpdateProfileRequest, type User } from '@drehpunkt/domain';
+import type { UpdateProfileRequest, User } from '@drehpunkt/domain';
 import { getProfileCollection, getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
+import { readCaller } from '../friends/friendshipDocuments';
+import { prepareRequestAvatarUpdate } from '../friends/requestAvatars';
 import { preparePhotoAttachment } from '../media/photoAttachment';
+import { runInTransaction } from '../transactionScope';
 
 /** A replaced avatar is detached: it is no longer served, and `deleteOrphanedPhotos` deletes its files. */
 export function updateProfile(context: ServiceContext, caller: User, request: UpdateProfileRequest): Promise<void> {
-  const { db } = context;
-  const userReference = getUserCollection(db).doc(caller.id);
-
-  return db.runTransaction(async (transaction) => {
+  return runInTransaction(context, async (scope) => {
+    const { db, transaction } = scope;
     // Read again inside the transaction, so that concurrent updates leave no avatar attached without a reference.
-    const user = (await transaction.get(userReference)).data();
-    if (!user) throw new AppError('unauthenticated', `No user has userId ${caller.id}`);
+    const user = await readCaller(scope, caller.id);
 
     const attachment = await preparePhotoAttachment(context, transaction, {
       userId: user.id,
@@ -20,9 +20,11 @@ export function updateProfile(context: ServiceContext, caller: User, request: Up
       photoIds: request.avatarPhotoId ? [request.avatarPhotoId] : [],
       previousPhotoIds: user.avatarPhotoId ? [user.avatarPhotoId] : [],
     });
+    const requestAvatars = await prepareRequestAvatarUpdate(db, transaction, user.id);
 
     attachment.write();
-    transaction.update(userReference, request);
+    requestAvatars.write(request.avatarPhotoId);
+    transaction.update(getUserCollection(db).doc(user.id), request);
     transaction.update(getProfileCollection(db).doc(user.id), request);
   });
 }

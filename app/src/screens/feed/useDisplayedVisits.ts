@@ -1,0 +1,22 @@
+import { omitInsertedVisits, type Visit } from '@drehpunkt/domain';
+import { useState } from 'react';
+
+interface DisplayedVisits {
+  displayedVisits: Visit[];
+  /** Withheld, because inserting them would move the displayed cards. */
+  newVisits: Visit[];
+  displayNewVisits: () => void;
+}
+
+/** Edits, removals and further pages apply at once. `visits` must keep its identity between changes. */
+export function useDisplayedVisits(visits: Visit[]): DisplayedVisits {
+  const [state, setState] = useState({ visits, displayedVisits: visits });
+  if (visits !== state.visits) setState({ visits, displayedVisits: omitInsertedVisits(visits, state.displayedVisits) });
+
+  const displayedVisitSet = new Set(state.displayedVisits);
+  return {
+    displayedVisits: state.displayedVisits,
+    newVisits: state.visits.filter((visit) => !displayedVisitSet.has(visit)),
+    displayNewVisits: () => setState({ visits, displayedVisits: visits }),
+  };
+}
