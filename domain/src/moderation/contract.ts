@@ -23,7 +23,7 @@ export interface ModerationPage<Item> {
 
 export interface PriceReportItem extends Pick<PriceReport, 'id' | 'priceCents' | 'source'> {
   dish: Dish;
-  /** `YYYY-MM-DD`; the time of day would reveal when the author was at the shop. */
+  /** `YYYY-MM-DD` */
   reportDate: string;
   authorHandle: string | null;
 }

@@ -21,13 +21,19 @@ export function getQueueItemShop(item: QueueItem): ShopReference | null {
   return item.kind === 'report' ? item.shop : item;
 }
 
+/** False for a report about user content or a user. */
+export function isShopReport({ target }: IssueReport): boolean {
+  return target.kind === 'shop' || target.kind === 'price';
+}
+
 /** `resolve` changes nothing but the report's status. */
 export type ReportEffect = 'hide' | 'suspend' | 'correct' | 'resolve';
 
 /** Returns what approving the report does to its target. */
-export function getReportEffect({ target, correction }: IssueReport): ReportEffect {
+export function getReportEffect(report: IssueReport): ReportEffect {
+  const { target, correction } = report;
   if (target.kind === 'user') return 'suspend';
-  if (target.kind !== 'shop' && target.kind !== 'price') return 'hide';
+  if (!isShopReport(report)) return 'hide';
   if (correction === null) return 'resolve';
   return correction.kind === 'closed' || correction.kind === 'duplicate' ? 'hide' : 'correct';
 }

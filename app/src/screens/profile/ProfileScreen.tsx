@@ -20,6 +20,7 @@ import { useStackNavigation } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { useQueuedVisits } from '../../sync/useVisitQueue';
 import { SPACING } from '../../theme';
+import { ModerationNotices } from '../admin/ModerationNotices';
 import { AchievementPreview } from './AchievementPreview';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ActivityLinks, RoleLinks } from './ProfileLinks';
@@ -59,6 +60,7 @@ function UserProfile({ user }: { user: User }): ReactNode {
   return (
     <Screen header={header} onRefresh={query.refetch}>
       <ConnectionBanner query={query} />
+      <ModerationNotices user={user} />
       <QueuedVisits />
       <RoleLinks user={user} />
       <QueryStates query={query} layout="section" skeleton={<ProfileSkeleton />} emptyState={null}>

@@ -24,8 +24,9 @@ export async function revokeOwnership(
   { shopId, ownerId, reason }: RevokeOwnershipRequest,
 ): Promise<void> {
   const subject = { kind: 'shop', shopId } as const;
+  const userId = (await getUserCollection(context.db).doc(ownerId).get()).exists ? ownerId : null;
   const isRemoved = await removeShopOwner(context, shopId, ownerId, (scope) =>
-    writeLogEntry(scope, moderator, { action: 'revokeOwnership', subject, shopId, userId: ownerId, reason }),
+    writeLogEntry(scope, moderator, { action: 'revokeOwnership', subject, shopId, userId, reason }),
   );
   if (!isRemoved) throw new AppError('already-decided', `ownerId ${ownerId} does not own shopId ${shopId}`);
 }
@@ -39,10 +40,11 @@ export function voidShopPriceReport(
     const shop = await requireDocument(scope, getShopCollection(scope.db), shopId);
     const report = await readDocument(scope, getPriceReportCollection(scope.db, shopId), reportId);
     if (!report) throw new AppError('already-decided', `shopId ${shopId} no longer has reportId ${reportId}`);
+    const author = await readDocument(scope, getUserCollection(scope.db), report.reportedBy);
 
     await voidPriceReport(scope, shop, reportId);
     const subject = { kind: 'price', id: reportId } as const;
-    writeLogEntry(scope, moderator, { action: 'voidPrice', subject, shopId, userId: report.reportedBy, reason });
+    writeLogEntry(scope, moderator, { action: 'voidPrice', subject, shopId, userId: author?.id ?? null, reason });
   });
 }
 

@@ -1,0 +1,7 @@
+import type { TFunction } from 'i18next';
+import { formatHandle } from '../../components/profile/formatHandle';
+
+/** `handle` is `null` for a deleted account. */
+export function formatByline(t: TFunction, handle: string | null, age: string): string {
+  return handle === null ? age : t('admin.byline', { handle: formatHandle(handle), age });
+}
