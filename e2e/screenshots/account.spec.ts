@@ -18,7 +18,7 @@ captureDefaultVariant('export and deletion states', async ({ page, t, launchApp,
 
   await page.getByRole('button', { name: t('settings.deleteAccount') }).click();
   await submitButton.click();
-  await page.getByRole('button', { name: t('settings.export.title') }).scrollIntoViewIfNeeded();
+  await page.getByText(t('settings.deletion.exportHint')).scrollIntoViewIfNeeded();
   await saveScreenshot('account-delete-invalid');
 
   await page.getByRole('textbox').fill(t('settings.deletion.word'));

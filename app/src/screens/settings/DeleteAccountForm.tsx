@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Column } from '../../components/layout/Column';
+import { Divider } from '../../components/layout/Divider';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import type { AccountDeletion } from './useAccountDeletion';
 
@@ -19,6 +20,7 @@ export function DeleteAccountForm({ deletion }: { deletion: AccountDeletion }): 
 
   return (
     <Column gap="md">
+      <Divider />
       <ErrorBanner error={deletion.error} />
       <FormTextField
         control={control}

@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/display/AppText';
 import { Column } from '../../components/layout/Column';
-import { ListCard } from '../../components/layout/ListCard';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useCurrentUser } from '../../session/sessionStore';
 import { GuestProfile } from '../profile/ProfileStates';
 import { DeleteAccountForm } from './DeleteAccountForm';
 import { DeletionSummary } from './DeletionSummary';
-import { ExportRow } from './ExportRow';
 import { useAccountDeletion } from './useAccountDeletion';
 
 export function DeleteAccountScreen(): ReactNode {
@@ -28,9 +26,9 @@ export function DeleteAccountScreen(): ReactNode {
         <AppText color="textSecondary">{t('settings.deletion.message')}</AppText>
       </Column>
       <DeletionSummary />
-      <ListCard>
-        <ExportRow />
-      </ListCard>
+      <AppText variant="caption" color="textSecondary">
+        {t('settings.deletion.exportHint')}
+      </AppText>
     </Screen>
   );
 }
