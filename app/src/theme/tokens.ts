@@ -12,5 +12,11 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 
 export type SpacingName = keyof typeof SPACING;
 
 export const RADII = { tag: 10, field: 14, photo: 16, card: 18, sheet: 24, pill: 999 } as const;
-export const SIZES = { button: 52, field: 50, touchTarget: 44 } as const;
+export const SIZES = {
+  button: 52,
+  field: 50,
+  /** Space below the caret for the rest of the field and its error message. */
+  fieldClearance: 56,
+  touchTarget: 44,
+} as const;
 export const DURATIONS_MS = { press: 120, panel: 200, screen: 320 } as const;

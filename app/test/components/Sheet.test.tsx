@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { requestConfirmation } from '../../src/components/overlays/confirmationStore';
-import { renderApp } from '../support/renderApp';
+import { advanceTimers, renderApp } from '../support/renderApp';
 
 async function openConfirmation() {
   const onAnswer = jest.fn();
@@ -28,4 +28,28 @@ it('closes on the back button', async () => {
   await act(async () => addEventListener.mock.lastCall[1]());
 
   expect(screen.queryByText('Sure?')).toBeNull();
+});
+
+it('is hidden while another screen covers its own', async () => {
+  const { user, services } = await renderApp({ route: 'Prices' });
+  await user.press(screen.getByRole('button', { name: 'Find a city' }));
+
+  await act(async () => services.push.watchTaps.mock.lastCall[0]('drehpunkt://settings'));
+  await advanceTimers(1000);
+
+  expect(screen.queryByText('Find a city', { includeHiddenElements: true })).toBeNull();
+});
+
+it('stacks a reopened confirmation on another sheet without a duplicate key', async () => {
+  const { user } = await renderApp({ route: 'Prices' });
+  await openConfirmation();
+  await user.press(screen.getByRole('button', { name: 'Yes' }));
+  await advanceTimers(1000);
+  await user.press(screen.getByRole('button', { name: 'Find a city' }));
+  await advanceTimers();
+  const logError = jest.spyOn(console, 'error');
+
+  await openConfirmation();
+
+  expect(logError).not.toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler } from 'react-native';
@@ -14,7 +15,9 @@ function renderPhotos(element) {
   render(
     <I18nextProvider i18n={i18n}>
       <ServicesContext value={{ backend: createFakeBackend() }}>
-        <PortalProvider>{element}</PortalProvider>
+        <NavigationContainer>
+          <PortalProvider>{element}</PortalProvider>
+        </NavigationContainer>
       </ServicesContext>
     </I18nextProvider>,
   );

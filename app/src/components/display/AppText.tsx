@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { useTheme, type ColorName, type TextVariant } from '../../theme';
 
 /** At 200% these variants would break single words on a 320 pt screen. */
 const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'figureDisplay', 'figureLarge'];
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,18 +21,24 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { typography, colors, language } = useTheme();
+  const { typography, colors, language, isRtl } = useTheme();
   // `textTransform` uses the device's locale, which would capitalize a Turkish `i` wrongly.
   const content =
     variant === 'overline' && typeof children === 'string' ? children.toLocaleUpperCase(language) : children;
+  const textStyle = [styles.text, typography[variant], { color: colors[color] }, isCentered && styles.centered, style];
+  // Android ignores `writingDirection` and takes the direction from the first letter, which can be that of a Latin name.
+  const needsDirectionMark =
+    Platform.OS === 'android' && isRtl && StyleSheet.flatten<TextStyle>(textStyle).writingDirection === 'rtl';
 
   return (
     <Text
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
+      // Unlike View, Text does not implement `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
-      style={[styles.text, typography[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={textStyle}
     >
-      {content}
+      {needsDirectionMark ? [RIGHT_TO_LEFT_MARK, ...Children.toArray(content)] : content}
     </Text>
   );
 }

@@ -8,25 +8,37 @@ import { Row } from '../layout/Row';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TONE_COLORS, type Tone } from './tones';
+import { UserText } from './UserText';
 
 interface BannerProps {
   icon: LucideIcon;
   title?: string;
+  /** The title is prose that a user wrote. */
+  hasUserTitle?: boolean;
   message: string;
   tone?: Tone;
   action?: Action;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ icon, title, message, tone = 'neutral', action, style }: BannerProps): ReactNode {
+export function Banner({
+  icon,
+  title,
+  hasUserTitle,
+  message,
+  tone = 'neutral',
+  action,
+  style,
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
+  const TitleText = hasUserTitle ? UserText : AppText;
 
   return (
     <Row gap="md" aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} color={foreground} />
       <Column isFlexible>
-        {title ? <AppText variant="label">{title}</AppText> : null}
+        {title ? <TitleText variant="label">{title}</TitleText> : null}
         <AppText variant="caption" color={tone === 'danger' ? 'danger' : 'textSecondary'}>
           {message}
         </AppText>

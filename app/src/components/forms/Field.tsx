@@ -4,6 +4,7 @@ import { translateError } from '../../i18n/translateError';
 import { createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Column } from '../layout/Column';
+import { useErrorAnnouncement } from '../states/useErrorAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -22,6 +23,8 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  useErrorAnnouncement(error);
+
   return (
     <Column gap="sm">
       {!isLabelHidden && (

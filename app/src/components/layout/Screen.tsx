@@ -6,13 +6,10 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, SPACING } from '../../theme';
+import { createStylesHook, SIZES, SPACING } from '../../theme';
 import { Column } from './Column';
 import { useBottomInset } from './useBottomInset';
 import { usePullToRefresh } from './usePullToRefresh';
-
-/** Space below the caret for the rest of the field and its error message. */
-const FIELD_CLEARANCE = 56;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -45,7 +42,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          bottomOffset={footerHeight + SIZES.fieldClearance}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + (footer ? 0 : bottomInset) }]}

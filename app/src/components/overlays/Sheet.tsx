@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -10,6 +11,7 @@ import { createStylesHook, DURATIONS_MS, RADII, SPACING } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Row';
 import { useBackHandler } from './useBackHandler';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const ANIMATION = { duration: DURATIONS_MS.panel };
 
@@ -29,19 +31,24 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** Renders above the navigator, so its content cannot read contexts that a screen provides. */
+/**
+ * Renders above the navigator, and therefore only while its screen is focused. Its content cannot read contexts that a
+ * screen provides, and receives props one commit late: a text input must keep its value in the content, as
+ * `FormTextField` does, or each keystroke is first reverted, which moves the caret.
+ */
 export function Sheet(props: SheetProps): ReactNode {
-  const [wasRecentlyOpen] = useDebounce(props.isOpen, DURATIONS_MS.panel);
-  const [opening, setOpening] = useState({ isOpen: props.isOpen, count: 0 });
+  const sheetId = useId();
+  const isOpen = useIsFocused() && props.isOpen;
+  const [wasRecentlyOpen] = useDebounce(isOpen, DURATIONS_MS.panel);
+  const [opening, setOpening] = useState({ isOpen, count: 0 });
   // Each opening gets a new panel, because a panel that is still closing would report that as the user's close.
-  if (props.isOpen !== opening.isOpen) {
-    setOpening({ isOpen: props.isOpen, count: props.isOpen ? opening.count + 1 : opening.count });
-  }
-  if (!props.isOpen && !wasRecentlyOpen) return null;
+  if (isOpen !== opening.isOpen) setOpening({ isOpen, count: isOpen ? opening.count + 1 : opening.count });
+  if (!isOpen && !wasRecentlyOpen) return null;
 
+  // The panels of all sheets are siblings in the portal host.
   return (
     <Portal>
-      <SheetPanel key={opening.count} {...props} />
+      <SheetPanel key={`${sheetId}-${opening.count}`} {...props} isOpen={isOpen} />
     </Portal>
   );
 }
@@ -60,6 +67,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollViewProps, contentProps } = useFocusedInputScroll(footerHeight);
   const animatedIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
@@ -73,7 +81,8 @@ function SheetPanel({
   return (
     <View
       role="dialog"
-      aria-modal
+      // View declares `aria-modal` but does not implement it.
+      accessibilityViewIsModal={isOpen}
       aria-label={title}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
@@ -98,9 +107,9 @@ function SheetPanel({
         onClose={isOpen ? onClose : undefined}
       >
         <IsInsideSheetContext value>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
             {/* The sheet is as tall as its scroll content, which therefore reserves the footer's height. */}
-            <View style={[styles.content, { paddingBottom: footerHeight + SPACING.sm }]}>
+            <View {...contentProps} style={[styles.content, { paddingBottom: footerHeight + SPACING.sm }]}>
               <Row gap="md" justify="space-between">
                 <AppText role="heading" variant="heading" style={styles.title}>
                   {title}

@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -26,16 +27,18 @@ interface PhotoViewerProps extends PhotoListProps {
   onClose: () => void;
 }
 
-/** Covers the whole screen while it is mounted. */
+/** Covers the whole window while it is mounted and its screen is focused. */
 export function PhotoViewer({ photoIds, initialIndex, onClose, onReport }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   // A live list can lose photos while the viewer is open.
   const index = Math.min(selectedIndex, photoIds.length - 1);
   const photoId = photoIds[index];
   useBackHandler(true, onClose);
+  if (!isFocused) return null;
 
   function reportPhoto(): void {
     onClose();
@@ -47,7 +50,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose, onReport }: Photo
       <ThemeProvider colorScheme="dark" language={language}>
         <View
           role="dialog"
-          aria-modal
+          accessibilityViewIsModal
           aria-label={t('photos.title')}
           onAccessibilityEscape={onClose}
           style={[StyleSheet.absoluteFill, styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}

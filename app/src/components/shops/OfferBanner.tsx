@@ -13,5 +13,5 @@ export function OfferBanner({ offer, action }: { offer: Offer; action?: Action }
   const message =
     remainingDayCount > 1 ? t('shop.offer.remainingDays', { count: remainingDayCount }) : t('shop.offer.lastDay');
 
-  return <Banner tone="accent" icon={TagIcon} title={offer.title} message={message} action={action} />;
+  return <Banner tone="accent" icon={TagIcon} title={offer.title} hasUserTitle message={message} action={action} />;
 }

@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../i18n/translateError';
 import { Banner } from '../display/Banner';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 /** Shows why an action failed, and nothing without an error. */
 export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () => unknown }): ReactNode {
   const { t } = useTranslation();
+  useErrorAnnouncement(error);
   if (!error) return null;
 
   return (

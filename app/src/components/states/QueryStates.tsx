@@ -32,7 +32,12 @@ export function QueryStates<Data>({
   children,
 }: QueryStatesProps<Data>): ReactNode {
   function addMargins(content: ReactNode): ReactNode {
-    return layout === 'list' ? <ScrollView contentContainerStyle={styles.margins}>{content}</ScrollView> : content;
+    if (layout !== 'list') return content;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.margins}>
+        {content}
+      </ScrollView>
+    );
   }
 
   if (query.data === undefined) {

@@ -24,7 +24,7 @@ export function PricesScreen({ navigation, route }: TabScreenProps<'Prices'>): R
   const parentId = path.ancestors.at(-1)?.id;
   const openArea = (areaId?: string): void => navigation.setParams({ areaId });
 
-  useBackHandler(isFocused && parentId !== undefined, () => openArea(parentId));
+  useBackHandler(parentId !== undefined, () => openArea(parentId));
 
   return (
     <Screen isScrollable={false} header={<PricesHeader path={path} area={query.data} onOpenArea={openArea} />}>
