@@ -1,9 +1,12 @@
 import { AppError, type CallableName, type CallableRequest, type CallableResponse } from '@drehpunkt/domain';
+import { onlineManager } from '@tanstack/react-query';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import {
   collection,
   deleteDoc,
+  disableNetwork,
   doc,
+  enableNetwork,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -34,6 +37,9 @@ function readDocuments<Model>(snapshot: QuerySnapshot): Model[] {
 }
 
 export function createFirebaseBackend({ auth, firestore, functions, functionsUrl }: FirebaseClients): Backend {
+  // On React Native, Firestore does not observe connectivity, and would refuse reads for up to a minute after a reconnect.
+  onlineManager.subscribe((isOnline) => void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore)));
+
   function createQuery(collectionPath: string, constraints: QueryConstraint[]): Query {
     return query(collection(firestore, collectionPath), ...constraints);
   }
