@@ -1,3 +1,4 @@
+import { showToast } from '@drehpunkt/app/src/components/overlays/toastStore';
 import type { LocationService, PermissionState } from '@drehpunkt/app/src/services/location';
 
 const PERMISSION_STATES = { granted: 'granted', prompt: 'undetermined', denied: 'blocked' } as const;
@@ -13,6 +14,8 @@ export const browserLocation: LocationService = {
         { maximumAge: Infinity },
       );
     }),
+
+  openServiceSettings: async () => showToast('Location settings'),
 
   async watchPosition(listener) {
     const watchId = navigator.geolocation.watchPosition(({ coords }) =>

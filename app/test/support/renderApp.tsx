@@ -23,6 +23,7 @@ function createFakeServices({ backend, position, isOnline }) {
     location: {
       getPermission: jest.fn(async () => (position ? 'granted' : 'denied')),
       requestPermission: jest.fn(async () => (position ? 'granted' : 'blocked')),
+      openServiceSettings: jest.fn(async () => {}),
       watchPosition: jest.fn(async (listener) => {
         listener(position);
         return () => {};

@@ -12,8 +12,9 @@ export function useLocateUser(): () => void {
   return () => {
     const { permission, isUnavailable, position } = useLocationStore.getState();
     requestCenterOnUser();
-    if (permission === 'blocked' || isUnavailable) system.openSettings().catch(reportError);
+    if (permission === 'blocked') system.openSettings().catch(reportError);
     else if (permission !== 'granted') requestLocationPermission(location).catch(reportError);
+    else if (isUnavailable) location.openServiceSettings().catch(reportError);
     else if (!position) showToast(t('map.locating'));
   };
 }

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestLocationPermission } from '../../catalog/locationStore';
 import { Button } from '../../components/controls/Button';
@@ -17,6 +17,9 @@ import { OnboardingHero } from './OnboardingHero';
 import { LanguageStep, LocationStep, PermissionStep } from './OnboardingSteps';
 
 const STEPS: OnboardingStep[] = ['language', 'location', 'permission'];
+
+/** App Store guideline 5.1.1: the screen before a permission prompt has one neutral button, which opens the prompt. */
+const CAN_SKIP_PERMISSION = Platform.OS !== 'ios';
 
 function setStepIndex(stepIndex: number): void {
   useSettingsStore.setState({ onboardingStep: STEPS[stepIndex] ?? 'complete' });
@@ -63,7 +66,7 @@ export function OnboardingScreen(): ReactNode {
             <View key={name} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
           ))}
         </Row>
-        {step === 'permission' ? (
+        {step === 'permission' && CAN_SKIP_PERMISSION ? (
           <>
             <Button
               label={t('onboarding.permission.allow')}
@@ -74,7 +77,11 @@ export function OnboardingScreen(): ReactNode {
             <Button label={t('onboarding.permission.skip')} variant="plain" onPress={showNextStep} />
           </>
         ) : (
-          <Button label={t('common.actions.continue')} onPress={showNextStep} />
+          <Button
+            label={t('common.actions.continue')}
+            isLoading={permissionRequest.isPending}
+            onPress={step === 'permission' ? permissionRequest.mutate : showNextStep}
+          />
         )}
       </Column>
     </Column>

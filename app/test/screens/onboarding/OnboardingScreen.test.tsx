@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 
 it('switches the language at once', async () => {
@@ -22,9 +23,15 @@ it('explains the use of location before it asks for the permission', async () =>
 it('opens the tabs when the permission is refused', async () => {
   const { user } = await renderApp({ settings: { onboardingStep: 'permission' } });
 
-  await user.press(screen.getByRole('button', { name: 'Use my location' }));
+  await user.press(screen.getByRole('button', { name: Platform.OS === 'ios' ? 'Continue' : 'Use my location' }));
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeVisible();
+});
+
+it('offers to skip the permission prompt on Android only', async () => {
+  await renderApp({ settings: { onboardingStep: 'permission' } });
+
+  expect(screen.queryAllByRole('button', { name: 'Not now' })).toHaveLength(Platform.select({ ios: 0, android: 1 }));
 });
 
 it('stores Arabic and the step before it reloads', async () => {
