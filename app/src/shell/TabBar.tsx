@@ -28,6 +28,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const requestCount = useIncomingRequestCount();
   const selectedName = state.routes[state.index]?.name;
 
+  function selectTab(name: string): void {
+    // `useScrollToTop` listens for this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
       {TABS.map(({ name, labelKey, icon }) => {
@@ -38,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={name}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(name)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />

@@ -19,14 +19,25 @@ const LINKING_CONFIG: LinkingOptions<StackParams>['config'] = {
   },
 };
 
+/** The native module retains the last link, which would otherwise open again after a reload or a crash. */
+function consumeLinkUrl(): string | null {
+  const url = Linking.getLinkingURL();
+  Linking.clearInitialURL();
+  return url;
+}
+
 /** A tap on a notification is handled like the deep link that the notification carries. */
 export function createLinkingOptions({ push }: AppServices): LinkingOptions<StackParams> {
   return {
     prefixes: [DEEP_LINK_PREFIX],
     config: LINKING_CONFIG,
-    getInitialURL: () => push.consumeLaunchUrl() ?? Linking.getLinkingURL(),
+    // Asynchronous, so that the screens mount after the container and their back handlers take precedence over its own.
+    getInitialURL: async () => push.consumeLaunchUrl() ?? consumeLinkUrl(),
     subscribe(openUrl) {
-      const linkSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
+      const linkSubscription = Linking.addEventListener('url', ({ url }) => {
+        Linking.clearInitialURL();
+        openUrl(url);
+      });
       const stopWatchingTaps = push.watchTaps(openUrl);
       return () => {
         linkSubscription.remove();
