@@ -14,7 +14,7 @@ interface DeviceSettings {
   requestedDirection: 'ltr' | 'rtl' | null;
 }
 
-function getDeviceLanguage(): Language {
+export function getDeviceLanguage(): Language {
   return (
     getLocales()
       .map((locale) => locale.languageCode)

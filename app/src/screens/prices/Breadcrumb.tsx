@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { Icon } from '../../components/display/Icon';
 import { Row } from '../../components/layout/Row';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { formatAreaName, type AreaPath } from './areaPath';
 
 interface BreadcrumbProps extends AreaPath {
@@ -14,14 +14,20 @@ interface BreadcrumbProps extends AreaPath {
 
 export function Breadcrumb({ ancestors, current, onOpenArea }: BreadcrumbProps): ReactNode {
   const { t } = useTranslation();
+  const { isRtl } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
+
+  // `scrollToEnd` scrolls to the right edge in either layout direction. `scrollTo` clamps `x` to the content.
+  function scrollToCurrentArea(contentWidth: number): void {
+    scrollRef.current?.scrollTo({ x: isRtl ? -contentWidth : contentWidth, animated: false });
+  }
 
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToCurrentArea}
     >
       <Row role="radiogroup" aria-label={t('prices.levels.label')} gap="xs" style={styles.links}>
         {[...ancestors, current].map((link) => (

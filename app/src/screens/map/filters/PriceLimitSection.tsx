@@ -1,10 +1,10 @@
-import { countPricesByBin, listShopPrices, PRICE_BIN_WIDTH_CENTS } from '@drehpunkt/domain';
+import { countPricesByBin, isRtlLanguage, listShopPrices, PRICE_BIN_WIDTH_CENTS } from '@drehpunkt/domain';
 import Slider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { updateShopFilter, useShopFilter } from '../../../catalog/filterStore';
 import { IconButton } from '../../../components/controls/IconButton';
 import { AppText } from '../../../components/display/AppText';
@@ -13,6 +13,7 @@ import { Row } from '../../../components/layout/Row';
 import { Section } from '../../../components/layout/Section';
 import { useFormatters } from '../../../i18n/formatters';
 import { useServices } from '../../../services/appServices';
+import { getDeviceLanguage } from '../../../session/settingsStore';
 import { SIZES, useTheme } from '../../../theme';
 import { PriceHistogram } from './PriceHistogram';
 import { useVisibleShops } from './useVisibleShops';
@@ -21,10 +22,12 @@ const MIN_SLIDER_CENTS = 400;
 /** The slider's last position, which stands for no limit. */
 const MAX_SLIDER_CENTS = 1150;
 const BIN_COUNT = (MAX_SLIDER_CENTS - MIN_SLIDER_CENTS) / PRICE_BIN_WIDTH_CENTS + 1;
+/** On iOS the slider follows this direction instead of the app's (callstack/react-native-slider#803). */
+const IS_DEVICE_RTL = isRtlLanguage(getDeviceLanguage());
 
 export function PriceLimitSection(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isRtl } = useTheme();
   const { system } = useServices();
   const { formatPrice } = useFormatters();
   const { shops } = useVisibleShops();
@@ -72,6 +75,7 @@ export function PriceLimitSection(): ReactNode {
             maximumValue={MAX_SLIDER_CENTS}
             step={PRICE_BIN_WIDTH_CENTS}
             value={sliderCents}
+            inverted={Platform.OS === 'ios' && isRtl !== IS_DEVICE_RTL}
             tapToSeek
             minimumTrackTintColor={colors.textPrimary}
             maximumTrackTintColor={colors.borderStrong}
