@@ -1,5 +1,4 @@
-import { AppError, LIMITS, type User } from '@drehpunkt/domain';
-import { useMutation } from '@tanstack/react-query';
+import { LIMITS } from '@drehpunkt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -9,27 +8,19 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import type { StackScreenProps } from '../../routes';
 import { useServices } from '../../services/appServices';
-import type { Backend } from '../../services/backend';
 import { AuthIntro } from './AuthIntro';
 import { CodeField } from './CodeField';
 import { ResendCode } from './ResendCode';
+import { useCodeSignIn } from './useCodeSignIn';
 import { useCompleteSignIn } from './useCompleteSignIn';
-
-/** Returns `null` for an address that has no account yet. */
-async function signInWithCode(backend: Backend, email: string, code: string): Promise<User | null> {
-  if (code.length < LIMITS.signInCodeLength) throw new AppError('code-incomplete', `code has ${code.length} digits`);
-  const { customToken, user } = await backend.callFunction('verifySignInCode', { email, code });
-  await backend.signIn(customToken);
-  return user;
-}
 
 export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignInCode'>): ReactNode {
   const { email } = route.params;
   const { t } = useTranslation();
-  const { backend, system } = useServices();
+  const { system } = useServices();
   const completeSignIn = useCompleteSignIn();
   const [code, setCode] = useState('');
-  const signIn = useMutation({ mutationFn: (enteredCode: string) => signInWithCode(backend, email, enteredCode) });
+  const signIn = useCodeSignIn(email);
 
   function submitCode(enteredCode: string): void {
     signIn.mutate(enteredCode, {

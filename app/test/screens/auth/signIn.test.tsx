@@ -6,8 +6,8 @@ import { advanceTimers, renderApp } from '../../support/renderApp';
 
 const EMAIL = 'deniz@example.org';
 
-function renderCodeScreen(callables) {
-  return renderApp({ route: 'SignInCode', params: { email: EMAIL }, callables });
+function renderCodeScreen(callables, documents = {}) {
+  return renderApp({ route: 'SignInCode', params: { email: EMAIL }, callables, documents });
 }
 
 it('requests a code for the normalized address', async () => {
@@ -40,6 +40,22 @@ it.each([
   await user.paste(screen.getByLabelText('Six-digit code'), '123456');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expected);
+});
+
+it('retries a failed sign-in without verifying the consumed code again', async () => {
+  const verifySignInCode = jest
+    .fn()
+    .mockResolvedValueOnce({ customToken: 'alice', user: createUserFixture() })
+    .mockRejectedValue(new AppError('code-already-used', 'code-already-used'));
+  const { user, backend } = await renderCodeScreen({ verifySignInCode }, { 'users/alice': createUserFixture() });
+  backend.signIn.mockRejectedValueOnce(new AppError('offline', 'offline'));
+  await user.paste(screen.getByLabelText('Six-digit code'), '123456');
+  await screen.findByRole('alert');
+
+  await user.press(screen.getByRole('button', { name: 'Sign in' }));
+  await advanceTimers();
+
+  expect(getCurrentUser()).toMatchObject({ id: 'alice' });
 });
 
 it('offers a new code after one minute', async () => {
