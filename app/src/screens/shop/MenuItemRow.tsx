@@ -13,6 +13,7 @@ import { useOpenIssueReport } from '../../components/shops/useOpenIssueReport';
 import { useFormatters } from '../../i18n/formatters';
 import { useStackNavigation } from '../../routes';
 import { useRequireSignIn } from '../../session/useRequireSignIn';
+import { useFormSheet } from '../owner/FormSheet';
 import { MenuPrice } from './MenuPrice';
 import { PriceQuestion } from './PriceQuestion';
 import { PriceSheet } from './PriceSheet';
@@ -32,11 +33,11 @@ export function MenuItemRow(props: MenuItemRowProps): ReactNode {
   const { formatDish } = useFormatters();
   const navigation = useStackNavigation();
   const requireSignIn = useRequireSignIn();
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  const sheet = useFormSheet();
 
   function editPrice(): void {
     if (detail.isOwner) navigation.navigate('OwnerMenu', { shopId: menuItem.shopId });
-    else requireSignIn(() => setIsFormOpen(true));
+    else requireSignIn(() => sheet.openSheet());
   }
 
   return (
@@ -50,7 +51,7 @@ export function MenuItemRow(props: MenuItemRowProps): ReactNode {
           trailing={<TextButton label={t('facts.price.add')} onPress={editPrice} />}
         />
       )}
-      <PriceSheet shop={detail.summary} menuItem={menuItem} isOpen={isFormOpen} onClose={() => setIsFormOpen(false)} />
+      <PriceSheet key={sheet.openCount} {...sheet.visibility} shop={detail.summary} menuItem={menuItem} />
     </>
   );
 }

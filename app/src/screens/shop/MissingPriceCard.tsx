@@ -1,6 +1,6 @@
 import type { ShopSummary } from '@drehpunkt/domain';
 import Euro from 'lucide-react-native/icons/euro';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { Button } from '../../components/controls/Button';
@@ -9,12 +9,13 @@ import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { useRequireSignIn } from '../../session/useRequireSignIn';
+import { useFormSheet } from '../owner/FormSheet';
 import { PriceSheet } from './PriceSheet';
 
 export function MissingPriceCard({ shop }: { shop: ShopSummary }): ReactNode {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  const sheet = useFormSheet();
 
   return (
     <Card gap="md">
@@ -32,9 +33,9 @@ export function MissingPriceCard({ shop }: { shop: ShopSummary }): ReactNode {
         isCompact
         icon={Euro}
         label={t('facts.price.add')}
-        onPress={() => requireSignIn(() => setIsFormOpen(true))}
+        onPress={() => requireSignIn(() => sheet.openSheet())}
       />
-      <PriceSheet shop={shop} isOpen={isFormOpen} onClose={() => setIsFormOpen(false)} />
+      <PriceSheet key={sheet.openCount} {...sheet.visibility} shop={shop} />
     </Card>
   );
 }

@@ -76,6 +76,16 @@ describe('prices', () => {
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('8');
   });
 
+  it('asks before it discards a typed price', async () => {
+    const { user } = await renderPricedShop({});
+    await pressButton(user, 'New price');
+    await user.paste(screen.getByLabelText('Price'), '8');
+
+    await pressButton(user, 'Close');
+
+    expect(screen.getByText('Discard your changes?', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('adds the first price for the chosen dish', async () => {
     const reportPrice = jest.fn();
     const { user } = await renderShopDetail({ currentUser, callables: { reportPrice } });
