@@ -1,13 +1,12 @@
-import { QUEUE_KINDS, type QueueKind } from '@drehpunkt/domain';
+import type { QueueKind } from '@drehpunkt/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { refreshModeratedData, useQueueCount, useQueueItems } from '../../api/moderation';
+import { refreshModeratedData, useQueueItems } from '../../api/moderation';
 import { Button } from '../../components/controls/Button';
-import { Chip } from '../../components/controls/Chip';
 import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -15,11 +14,10 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { NextPageFooter } from '../../components/states/NextPageFooter';
 import { QueryStates } from '../../components/states/QueryStates';
 import { Skeleton, SkeletonRows } from '../../components/states/Skeleton';
-import { useFormatters } from '../../i18n/formatters';
 import { useStackNavigation } from '../../routes';
-import { ChipScrollView } from '../map/filters/ChipScrollView';
 import { ModeratorGuard } from './ModeratorGuard';
 import type { PromptProps } from './prompts';
+import { KindChips } from './queue/KindChips';
 import { QueueItems } from './queue/QueueItems';
 
 export function AdminQueueScreen(): ReactNode {
@@ -47,11 +45,7 @@ function Queue({ openPrompt }: PromptProps): ReactNode {
       <StackHeader title={t('admin.title')}>
         <IconButton {...logAction} icon={ScrollText} />
       </StackHeader>
-      <ChipScrollView>
-        {QUEUE_KINDS.map((kind) => (
-          <KindChip key={kind} kind={kind} isSelected={kind === selectedKind} onPress={() => selectItem(kind, null)} />
-        ))}
-      </ChipScrollView>
+      <KindChips selectedKind={selectedKind} onSelect={(kind) => selectItem(kind, null)} />
     </>
   );
   const emptyState = (
@@ -79,30 +73,6 @@ function Queue({ openPrompt }: PromptProps): ReactNode {
       <NextPageFooter query={query} />
     </Screen>
   );
-}
-
-function KindChip({
-  kind,
-  isSelected,
-  onPress,
-}: {
-  kind: QueueKind;
-  isSelected: boolean;
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { formatCount } = useFormatters();
-  const { data: count, refetch } = useQueueCount(kind);
-  const name = t(`admin.kinds.${kind}`);
-
-  // Selecting a kind refetches its items, and the count must agree with them.
-  function selectKind(): void {
-    onPress();
-    void refetch();
-  }
-
-  const label = count === undefined ? name : `${name} · ${formatCount(count)}`;
-  return <Chip role="radio" label={label} isSelected={isSelected} onPress={selectKind} />;
 }
 
 function QueueSkeleton(): ReactNode {

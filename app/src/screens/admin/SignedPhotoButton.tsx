@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Button } from '../../components/controls/Button';
 import { Touchable } from '../../components/controls/Touchable';
+import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { Sheet } from '../../components/overlays/Sheet';
 import { createStylesHook, RADII } from '../../theme';
@@ -50,6 +51,9 @@ export function SignedPhotoButton({ photo, label, isThumbnail }: SignedPhotoButt
         onClose={closeSheet}
         footer={<Button variant="secondary" label={t('common.actions.done')} onPress={closeSheet} />}
       >
+        <AppText variant="caption" color="textMuted">
+          {t('admin.enlargedHint')}
+        </AppText>
         <ScrollView horizontal style={styles.viewport}>
           <Image
             {...imageProps}

@@ -21,12 +21,11 @@ export function MenuItemCard(props: QueueCardProps<MenuItemSubmission>): ReactNo
       <Row gap="md">
         <Thumbnail category={category} size={56} />
         <Column isFlexible>
-          <AppText variant="bodyStrong">{t(`common.categories.${category}`)}</AppText>
+          <AppText variant="figureLarge">{formatPrice(priceCents)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {t(`common.meats.${meat}`)}
+            {t(`common.categories.${category}`)} · {t(`common.meats.${meat}`)}
           </AppText>
         </Column>
-        <AppText variant="figure">{formatPrice(priceCents)}</AppText>
       </Row>
       <CurrentMenu shopId={shopId} />
     </QueueCard>
