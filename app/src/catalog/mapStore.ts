@@ -9,6 +9,8 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 const SHOP_RADIUS_METERS = 250;
+/** The share of the map's height, from the bottom, that the shop card and the buttons above it can cover. */
+const CARD_HEIGHT_FRACTION = 0.4;
 /** Germany with a margin, so that the location banner and the buttons cover only its neighbours. */
 const OVERVIEW_BOUNDS: Bounds = { south: 47.2, west: 4.5, north: 56.6, east: 16.4 };
 
@@ -59,6 +61,14 @@ export function moveCamera(cameraBounds: Bounds): void {
 
 export function selectShop(selectedShopId: string | null): void {
   useMapStore.setState({ selectedShopId });
+}
+
+/** Centres `position` vertically, at the same zoom, if the shop card would cover it. */
+export function panAboveShopCard(position: Coordinates): void {
+  const { visibleBounds } = useMapStore.getState();
+  const heightDegrees = visibleBounds.north - visibleBounds.south;
+  if (position.lat >= visibleBounds.south + heightDegrees * CARD_HEIGHT_FRACTION) return;
+  moveCamera({ ...visibleBounds, south: position.lat - heightDegrees / 2, north: position.lat + heightDegrees / 2 });
 }
 
 export function setMapMode(mode: MapMode): void {

@@ -1,11 +1,11 @@
 import { getExpansionBounds, type ShopCell, type ShopSummary } from '@drehpunkt/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCachedShop } from '../../catalog/cachedShops';
 import {
   cancelCenterOnUser,
   moveCamera,
+  panAboveShopCard,
   selectShop,
   setMapMode,
   setVisibleBounds,
@@ -37,7 +37,7 @@ export function MapScreen(): ReactNode {
   const [colocated, setColocated] = useState<{ shops: ShopSummary[]; isOpen: boolean }>();
 
   const handleBack = isListMode ? () => setMapMode('map') : clearSelection;
-  useBackHandler(useIsFocused() && (isListMode || selectedShop !== null), handleBack);
+  useBackHandler(isListMode || selectedShop !== null, handleBack);
 
   const openShop = useCallback(
     ({ id }: ShopSummary) => navigation.navigate('ShopDetail', { shopId: id }),
@@ -45,9 +45,10 @@ export function MapScreen(): ReactNode {
   );
 
   const showShopCard = useCallback(
-    ({ id }: ShopSummary) => {
+    (shop: ShopSummary) => {
       system.triggerHaptic('selection');
-      selectShop(id);
+      selectShop(shop.id);
+      panAboveShopCard(shop);
     },
     [system],
   );
@@ -59,9 +60,10 @@ export function MapScreen(): ReactNode {
   }, []);
 
   // The map stays mounted below the list, so that it keeps its camera.
+  // A collapsable parent would detach the native map whenever `aria-hidden` changes.
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={isListMode}>
+      <View collapsable={false} style={styles.fill} aria-hidden={isListMode}>
         <ShopMap
           cameraBounds={cameraBounds}
           cells={grid.cells}

@@ -62,6 +62,18 @@ describe('pins', () => {
     expect(backend.getDocument).toHaveBeenCalledWith('shops/shop-1');
   });
 
+  it('moves a pressed pin out from under the card', async () => {
+    const { user } = await renderMap();
+    const bounds = { south: SHOP.lat - 0.002, north: SHOP.lat + 0.018, west: 13.408, east: 13.428 };
+    fireEvent(screen.getByTestId('map'), 'boundsChange', bounds);
+    await advanceTimers(10);
+
+    await user.press(getButton(PIN_LABEL));
+
+    expectCameraAt({ lat: SHOP.lat, lng: 13.418 });
+    expect(getCameraBounds()).toMatchObject({ west: 13.408, east: 13.428 });
+  });
+
   it('closes the card when the map is pressed', async () => {
     const { user } = await renderMap();
     await user.press(getButton(PIN_LABEL));
@@ -138,6 +150,16 @@ describe('location', () => {
     await renderMap({ services: createLocationService({ watchPosition: () => Promise.reject(new Error('off')) }) });
 
     expect(screen.getByText('Location is turned off on your phone.')).toBeOnTheScreen();
+  });
+
+  it('opens the location settings from the banner when location services are off', async () => {
+    const openServiceSettings = jest.fn(async () => {});
+    const watchPosition = () => Promise.reject(new Error('off'));
+    const { user } = await renderMap({ services: createLocationService({ watchPosition, openServiceSettings }) });
+
+    await user.press(getButton('Turn on'));
+
+    expect(openServiceSettings).toHaveBeenCalled();
   });
 });
 
