@@ -64,7 +64,7 @@ function formatWeek(t: TFunction, { formatWeekday }: Formatters, intervals: Open
 
   const dayTexts = WEEKDAYS.map((weekday) => {
     const ranges = formatDayHours({ intervals, closureDays: [] }, weekday);
-    return ranges.map(isolateLeftToRight).join(', ') || t('common.hours.closed');
+    return ranges.join(', ') || t('common.hours.closed');
   });
   const firstWeekdays = WEEKDAYS.filter((weekday) => dayTexts[weekday] !== dayTexts[weekday - 1]);
   return firstWeekdays.map((firstWeekday, index) => {

@@ -1,5 +1,4 @@
 import { computeDistanceMeters, type Coordinates } from '@drehpunkt/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocationStore } from '../../catalog/locationStore';
@@ -45,7 +44,7 @@ export function AddShopScreen({ route }: StackScreenProps<'AddShop'>): ReactNode
     setIsPositionConfirmed(false);
   }
 
-  useBackHandler(useIsFocused() && isPositionConfirmed, movePin);
+  useBackHandler(isPositionConfirmed, movePin);
 
   const header = <StackHeader dismissal="close" title={t('map.addShop')} />;
   if (!user) return <GuestScreen header={header} />;

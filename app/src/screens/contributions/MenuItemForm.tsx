@@ -1,9 +1,7 @@
 import {
-  CATEGORIES,
   getErrorCode,
   isPriceOutlier,
   isSameDishName,
-  MEATS,
   parsePriceCents,
   priceTextSchema,
   submitMenuItemSchema,
@@ -19,8 +17,8 @@ import { useCallableMutation } from '../../api/useCallableMutation';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
 import { confirmUnusualPrice } from '../../components/forms/confirmUnusualPrice';
+import { FormDishChips } from '../../components/forms/FormDishChips';
 import { FormPriceField } from '../../components/forms/FormPriceField';
-import { FormRadioChips } from '../../components/forms/FormRadioChips';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
 import { Screen } from '../../components/layout/Screen';
@@ -29,6 +27,7 @@ import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useFormatters } from '../../i18n/formatters';
 import { ReportedShopCard } from './ReportedShopCard';
 import { useRequestId } from './useRequestId';
+import { useScrollToLastField } from './useScrollToLastField';
 
 const formSchema = submitMenuItemSchema
   .pick(['name', 'category', 'meat'])
@@ -55,7 +54,10 @@ export function MenuItemForm({ header, listing: { shop, menuItems }, onSubmitted
     resolver: yupResolver(formSchema),
     defaultValues: { name: '', category: undefined, meat: undefined, price: '' },
   });
-  useDiscardConfirmation(formState.isDirty);
+  const { errors, isDirty, submitCount } = formState;
+  const isOnlyPriceRefused = errors.price !== undefined && Object.keys(errors).length === 1;
+  const scrollRef = useScrollToLastField(isOnlyPriceRefused, submitCount);
+  useDiscardConfirmation(isDirty);
 
   function showFieldError(code: ErrorCode): void {
     const fieldName = FIELD_BY_ERROR_CODE[code];
@@ -84,7 +86,7 @@ export function MenuItemForm({ header, listing: { shop, menuItems }, onSubmitted
     </>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <ReportedShopCard shop={shop} />
       <FormTextField
         control={control}
@@ -92,22 +94,9 @@ export function MenuItemForm({ header, listing: { shop, menuItems }, onSubmitted
         label={t('contributions.menuItem.name')}
         placeholder={t('contributions.menuItem.nameExample')}
       />
-      <FormRadioChips
-        control={control}
-        name="category"
-        label={t('contributions.menuItem.category')}
-        options={CATEGORIES}
-        getLabel={(category) => t(`common.categories.${category}`)}
-      />
-      <FormRadioChips
-        control={control}
-        name="meat"
-        label={t('common.groups.meats')}
-        options={MEATS}
-        getLabel={(meat) => t(`common.meats.${meat}`)}
-      />
+      <FormDishChips control={control} categoryName="category" meatName="meat" />
       <FormPriceField control={control} name="price" label={t('contributions.issues.price')} />
-      {formState.errors.price?.message === 'price-outlier' && (
+      {errors.price?.message === 'price-outlier' && (
         <AppText variant="caption" color="textSecondary">
           {t('visit.price.outlier')}
         </AppText>

@@ -43,7 +43,7 @@ it.each([
   [{ kind: 'price', dish: { name: null, category: 'doner', meat: 'veal' }, priceCents: 850 }, /Veal Döner€8.50/],
   [
     { kind: 'hours', intervals: createDailyHoursFixture('11:00', '22:00').intervals.slice(0, 6) },
-    /Mon–Sat: \u206611:00–22:00\u2069Sun: Closed/,
+    /Mon–Sat: 11:00–22:00Sun: Closed/,
   ],
 ])('shows the correction %j as text', async (correction, expectedText) => {
   await renderContributions({ 'issueReports/report-1': { ...REPORT, issue: correction.kind, correction } });

@@ -13,7 +13,7 @@ import { HoursEditor } from '../../../components/shops/HoursEditor';
 import { ErrorBanner } from '../../../components/states/ErrorBanner';
 import { AddressFields } from '../AddressFields';
 import { OptionalSection } from './OptionalSection';
-import { PositionPreview } from './PositionPreview';
+import { PositionPreview, PREVIEW_HEIGHT_DP } from './PositionPreview';
 import type { AddShopForm } from './useAddShopForm';
 
 const ADDRESS_FIELD_NAMES = ['name', 'street', 'postcode'] as const;
@@ -32,7 +32,8 @@ export function DetailsStep({ header, position, onMovePin, form, mutation, submi
 
   async function handleSubmit(): Promise<void> {
     await submitForm(position);
-    if (ADDRESS_FIELD_NAMES.some((name) => form.getFieldState(name).invalid)) scrollRef.current?.scrollTo({ y: 0 });
+    const isAddressRefused = ADDRESS_FIELD_NAMES.some((name) => form.getFieldState(name).invalid);
+    if (isAddressRefused) scrollRef.current?.scrollTo({ y: PREVIEW_HEIGHT_DP });
   }
 
   const footer = (

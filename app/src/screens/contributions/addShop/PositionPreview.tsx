@@ -9,6 +9,7 @@ import { RADII, SPACING } from '../../../theme';
 import { PositionPin } from '../PositionPin';
 
 const CAMERA_RADIUS_METERS = 50;
+export const PREVIEW_HEIGHT_DP = 212;
 
 interface PositionPreviewProps {
   position: Coordinates;
@@ -33,6 +34,6 @@ export function PositionPreview({ position, nearbyShops, onMovePin }: PositionPr
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 212, overflow: 'hidden', borderRadius: RADII.card },
+  frame: { height: PREVIEW_HEIGHT_DP, overflow: 'hidden', borderRadius: RADII.card },
   action: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
 });

@@ -10,10 +10,10 @@ import { Screen } from '../../../components/layout/Screen';
 import { ErrorBanner } from '../../../components/states/ErrorBanner';
 import { useStackNavigation } from '../../../routes';
 import { FormIntro } from '../FormIntro';
+import { useScrollToLastField } from '../useScrollToLastField';
 import { NoteField } from './NoteField';
 import { RadioList } from './RadioList';
 import { useIssueReport } from './useIssueReport';
-import { useScrollToNoteError } from './useScrollToNoteError';
 
 const formSchema = reportIssueSchema.omit(['id']);
 
@@ -22,7 +22,7 @@ export function ContentIssueForm({ header, target }: { header: ReactNode; target
   const navigation = useStackNavigation();
   const form = useForm({ resolver: yupResolver(formSchema), defaultValues: { target, text: '', correction: null } });
   const issue = useController({ control: form.control, name: 'issue' });
-  const scrollRef = useScrollToNoteError(form.formState);
+  const scrollRef = useScrollToLastField(Boolean(form.formState.errors.text), form.formState.submitCount);
   const { isPending, error, sendReport } = useIssueReport(form.formState.dirtyFields.text === true);
 
   const footer = (

@@ -21,12 +21,12 @@ import { ErrorBanner } from '../../../components/states/ErrorBanner';
 import { useFormatters } from '../../../i18n/formatters';
 import { FormIntro } from '../FormIntro';
 import { ReportedShopCard } from '../ReportedShopCard';
+import { useScrollToLastField } from '../useScrollToLastField';
 import { CorrectionFields } from './CorrectionFields';
 import { NoteField } from './NoteField';
 import { RadioList } from './RadioList';
 import { createCorrection, createPrefilledValues, shopIssueSchema, type ShopIssueValues } from './shopIssueValues';
 import { useIssueReport } from './useIssueReport';
-import { useScrollToNoteError } from './useScrollToNoteError';
 
 interface ShopIssueFormProps {
   header: ReactNode;
@@ -58,7 +58,7 @@ export function ShopIssueForm({ header, target, initialIssue, listing }: ShopIss
   const { value: issue, onChange: setIssue } = useController({ control, name: 'issue' }).field;
   const position = useWatch({ control, name: 'position' });
   const [isChoosingIssue, setIsChoosingIssue] = useState(initialIssue === undefined);
-  const scrollRef = useScrollToNoteError(formState);
+  const scrollRef = useScrollToLastField(Boolean(formState.errors.text), formState.submitCount);
   // The map's rounding makes `position` dirty even if the pin has not moved.
   const hasInput = Object.keys(formState.dirtyFields).some((name) => name !== 'issue' && name !== 'position');
   const hasMovedPin = position !== null && !isCorrectionUnchanged({ kind: 'position', ...position }, listing);
