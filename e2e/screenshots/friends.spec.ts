@@ -46,11 +46,9 @@ captureDefaultVariant('friends at a shop', async ({ page, t, launchApp, saveScre
 });
 
 captureDefaultVariant('first friend', async ({ page, t, launchApp, saveScreenshot }) => {
-  const [user, friend, shop] = await Promise.all([
-    createTestUser(),
-    createTestUser({ displayName: 'Test User With A Very Long Display Name' }),
-    createTestShop({ name: 'Anadolu Grillhaus am Hauptbahnhof' }),
-  ]);
+  const user = await createTestUser();
+  const friend = await createTestUser({ displayName: 'Test User With A Very Long Display Name' });
+  const shop = await createTestShop({ name: 'Anadolu Grillhaus am Hauptbahnhof' });
   await launchApp({ userId: user.id, path: '/feed' });
   await saveScreenshot('friends-feed-no-friends');
 
@@ -97,12 +95,10 @@ captureDefaultVariant('first friend', async ({ page, t, launchApp, saveScreensho
 });
 
 captureDefaultVariant('blocked users', async ({ page, t, launchApp, saveScreenshot }) => {
-  const [user, requester, reviewer, shop] = await Promise.all([
-    createTestUser(),
-    createTestUser({ handle: createUniqueId('long_handle') }),
-    createTestUser(),
-    createTestShop(),
-  ]);
+  const user = await createTestUser();
+  const requester = await createTestUser({ handle: createUniqueId('long_handle') });
+  const reviewer = await createTestUser();
+  const shop = await createTestShop();
   await callFunctionAs(requester.id, 'sendFriendRequest', { handle: user.handle });
   await callFunctionAs(user.id, 'blockUser', { userId: requester.id });
   await callFunctionAs(user.id, 'blockReviewAuthor', { reviewId: await logVisitAs(reviewer.id, shop.id) });
@@ -116,6 +112,18 @@ captureDefaultVariant('blocked users', async ({ page, t, launchApp, saveScreensh
   await unblockButtons.click();
   await page.getByText(t('friends.blocked.emptyTitle')).waitFor();
   await saveScreenshot('friends-blocked-empty');
+});
+
+captureDefaultVariant('feed without a response', async ({ page, t, launchApp, saveScreenshot }) => {
+  await launchApp({ userId: 'demo-deniz', path: '/prices' });
+  await page.route('**/Listen/**', () => {});
+  await page.getByRole('tab', { name: t('common.tabs.feed') }).click();
+  await saveScreenshot('friends-feed-loading');
+
+  await page.unrouteAll();
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: t('friends.ranking.title') }).click();
+  await saveScreenshot('friends-ranking-error');
 });
 
 captureDefaultVariant('guest feed', async ({ launchApp, saveScreenshot }) => {

@@ -5,11 +5,9 @@ import { readPushMessages } from '../support/pushLog';
 import { createVisitFormDriver } from '../support/visitForm';
 
 test("check 9: after B accepts A's request, A's visit appears in B's feed", async ({ page: pageB, browser }) => {
-  const [userA, userB, shop] = await Promise.all([
-    createTestUser({ displayName: 'User A' }),
-    createTestUser({ displayName: 'User B' }),
-    createTestShop({ name: 'Feed Grill' }),
-  ]);
+  const userA = await createTestUser({ displayName: 'User A' });
+  const userB = await createTestUser({ displayName: 'User B' });
+  const shop = await createTestShop({ name: 'Feed Grill' });
   const pageA = await (await browser.newContext()).newPage();
   await Promise.all([
     openApp(pageA, { userId: userA.id, path: '/friends' }),
@@ -45,12 +43,10 @@ test("check 9: after B accepts A's request, A's visit appears in B's feed", asyn
 });
 
 test("feed: after one friend is blocked, the other friend's visits keep arriving", async ({ page }) => {
-  const [reader, friend, blockedFriend, shop] = await Promise.all([
-    createTestUser(),
-    createTestUser(),
-    createTestUser(),
-    createTestShop(),
-  ]);
+  const reader = await createTestUser();
+  const friend = await createTestUser();
+  const blockedFriend = await createTestUser();
+  const shop = await createTestShop();
   await createFriendship(reader, friend);
   await createFriendship(reader, blockedFriend);
   await logVisitAs(friend.id, shop.id, 'First comment');
@@ -73,6 +69,6 @@ test('feed: scrolling loads every page', async ({ page }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
-    await expect(page.getByText('You’re all caught up.')).toBeInViewport({ timeout: 500 });
+    await expect(page.getByText('No older visits.')).toBeInViewport({ timeout: 500 });
   }).toPass({ intervals: [100], timeout: 60_000 });
 });

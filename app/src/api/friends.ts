@@ -8,7 +8,7 @@ import {
   type UserSummary,
   type Visit,
 } from '@drehpunkt/domain';
-import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { useServices } from '../services/appServices';
 import { fetchLatestShopVisits, fetchProfiles, splitUserIds, watchFriendRequests } from './friendQueries';
@@ -29,7 +29,7 @@ export function useFriendRequests(user: User | null): QueryState<FriendRequest[]
 }
 
 /** The profiles of `user` and of their friends. */
-export function useRankingProfiles(user: User): QueryState<Profile[]> {
+export function useRankingProfiles(user: User): UseQueryResult<Profile[]> {
   const { backend } = useServices();
   const userIds = [user.id, ...user.friendIds];
   return useQuery({

@@ -18,10 +18,11 @@ export async function seedVisits(overrides: Partial<Visit>[]) {
 }
 
 /** Runs the app's feed subscription. `waitForFeed` rejects if a listener fails. */
-export function openFeed(backend, friendIds: string[]) {
+export function openFeed(backend, friendIds: string[], oldestVisit?: Visit) {
   const events = new EventEmitter().on('error', () => {});
   let feed: VisitList | undefined;
-  const subscription = watchFeed(backend, friendIds, FEED_PAGE_SIZE, {
+  const options = { friendIds, visitCount: FEED_PAGE_SIZE, oldestVisit };
+  const subscription = watchFeed(backend, options, {
     onData: (nextFeed) => {
       feed = nextFeed;
       events.emit('data');
@@ -35,9 +36,9 @@ export function openFeed(backend, friendIds: string[]) {
   }
 
   async function loadNextPage() {
-    const visitLimit = (await waitForFeed()).visits.length + FEED_PAGE_SIZE;
-    subscription.setVisitLimit(visitLimit);
-    return waitForFeed(({ visits, hasMore }) => visits.length === visitLimit || !hasMore);
+    const visitCount = (await waitForFeed()).visits.length + FEED_PAGE_SIZE;
+    subscription.setVisitCount(visitCount);
+    return waitForFeed(({ visits, hasMore }) => visits.length === visitCount || !hasMore);
   }
 
   return { waitForFeed, loadNextPage, close: subscription.close };

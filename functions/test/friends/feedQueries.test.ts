@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { fetchLatestShopVisits, fetchProfiles } from '@drehpunkt/app/src/api/friendQueries';
 import { createRandom } from '../../../dev/seed/shops/random';
-import { seedDocument, seedUser } from '../support/documents';
+import { readDocument, seedDocument, seedUser } from '../support/documents';
 import { db } from '../support/testProject';
 import { createClientBackend, openFeed, seedVisits } from './feedClient';
 import { createUserIds } from './friendBackend';
@@ -31,8 +31,8 @@ function listVisitIds({ visits }) {
 describe('the feed', () => {
   let feed;
 
-  async function subscribeToFeed(friendIds) {
-    feed = openFeed((await createReader(friendIds)).client, friendIds);
+  async function subscribeToFeed(friendIds, oldestVisit = undefined) {
+    feed = openFeed((await createReader(friendIds)).client, friendIds, oldestVisit);
     return feed.waitForFeed();
   }
 
@@ -52,6 +52,18 @@ describe('the feed', () => {
     expect(pages.map(listVisitIds)).toEqual([20, 40, 60, 70].map((visitCount) => visitIds.slice(0, visitCount)));
   });
 
+  it.each([
+    [30, 31],
+    [200, 120],
+  ])('restarted with %i visits above its oldest visit, holds %i visits', async (newerCount, expectedCount) => {
+    const visitIds = await seedFeed(Array(newerCount + 10).fill('bob'));
+    const oldestVisit = await readDocument(`visits/${visitIds[newerCount]}`);
+
+    const actual = await subscribeToFeed(['bob'], oldestVisit);
+
+    expect(listVisitIds(actual)).toEqual(visitIds.slice(0, expectedCount));
+  });
+
   describe('with two pages loaded', () => {
     let visitIds;
 
@@ -61,12 +73,12 @@ describe('the feed', () => {
       await feed.loadNextPage();
     });
 
-    it('gains a new visit without losing one between the pages', async () => {
+    it('gains a new visit without losing any other', async () => {
       await seedVisits([{ id: 'new', userId: 'bob', visitedAtMs: 2000 }]);
 
       const actual = await feed.waitForFeed(({ visits }) => visits[0].id === 'new');
 
-      expect(listVisitIds(actual)).toEqual(['new', ...visitIds.slice(0, 39)]);
+      expect(listVisitIds(actual)).toEqual(['new', ...visitIds.slice(0, 40)]);
     });
 
     it('loses a hidden visit without repeating one between the pages', async () => {

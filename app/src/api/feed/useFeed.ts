@@ -13,28 +13,33 @@ interface FeedQuery extends QueryState<VisitList> {
 /** `user` must have at least one friend. */
 export function useFeed({ id: userId, friendIds }: User): FeedQuery {
   const { backend } = useServices();
-  const [visitLimit, setVisitLimit] = useState(FEED_PAGE_SIZE);
+  const [visitCount, setVisitCount] = useState(FEED_PAGE_SIZE);
   const subscription = useRef<FeedSubscription>(null);
+  // While the listeners restart for changed `friendIds`, the last result keeps the list and its scroll position.
+  const [{ feed, updatedAtMs }, setLastResult] = useState<{ feed?: VisitList; updatedAtMs: number }>({
+    updatedAtMs: 0,
+  });
 
   const query = useLiveQuery<VisitList>(createUserKey(userId, 'feed', friendIds), (observer) => {
-    subscription.current = watchFeed(backend, friendIds, visitLimit, observer);
+    subscription.current = watchFeed(backend, { friendIds, visitCount, oldestVisit: feed?.visits.at(-1) }, observer);
     return subscription.current.close;
   });
 
-  // While the listeners restart for changed `friendIds`, the last result keeps the list and its scroll position.
-  const [{ data: lastFeed, dataUpdatedAt }, setLastResult] = useState(query);
-  if (query.data && (query.data !== lastFeed || query.dataUpdatedAt !== dataUpdatedAt)) setLastResult(query);
+  // When `friendIds` returns to an earlier value, the cache holds an older result for it.
+  const isNewResult = query.dataUpdatedAt === updatedAtMs ? query.data !== feed : query.dataUpdatedAt > updatedAtMs;
+  if (isNewResult) setLastResult({ feed: query.data, updatedAtMs: query.dataUpdatedAt });
+
   const data = useMemo(
-    () => lastFeed && { ...lastFeed, visits: lastFeed.visits.filter((visit) => friendIds.includes(visit.userId)) },
-    [lastFeed, friendIds],
+    () => feed && { ...feed, visits: feed.visits.filter((visit) => friendIds.includes(visit.userId)) },
+    [feed, friendIds],
   );
 
   function loadNextPage(): void {
-    if (!query.data?.hasMore) return;
-    const nextVisitLimit = query.data.visits.length + FEED_PAGE_SIZE;
-    setVisitLimit(nextVisitLimit);
-    subscription.current?.setVisitLimit(nextVisitLimit);
+    if (!feed?.hasMore) return;
+    const nextVisitCount = feed.visits.length + FEED_PAGE_SIZE;
+    setVisitCount(nextVisitCount);
+    subscription.current?.setVisitCount(nextVisitCount);
   }
 
-  return { ...query, data, dataUpdatedAt, loadNextPage };
+  return { ...query, data, dataUpdatedAt: updatedAtMs, loadNextPage };
 }

@@ -11,7 +11,7 @@ import { usePhotoViewer } from './usePhotoViewer';
 
 const VISIBLE_PHOTO_COUNT = 3;
 
-/** One large photo with up to two small ones beside it; each opens the viewer. */
+/** One photo, two of equal size, or a large one with two small ones beside it; each opens the viewer. */
 export function PhotoCollage({ photoIds, onReport }: PhotoListProps): ReactNode {
   const { formatCount } = useFormatters();
   const { openViewer, viewer } = usePhotoViewer({ photoIds, onReport });
@@ -21,7 +21,7 @@ export function PhotoCollage({ photoIds, onReport }: PhotoListProps): ReactNode 
   const buttonProps = { photoIds, onPress: openViewer };
   return (
     <Row gap="sm" align="stretch" style={styles.collage}>
-      <PhotoButton {...buttonProps} index={0} size="full" style={styles.large} />
+      <PhotoButton {...buttonProps} index={0} size="full" style={photoIds.length === 2 ? styles.small : styles.large} />
       {photoIds.length > 1 && (
         <Column gap="sm" isFlexible>
           <PhotoButton {...buttonProps} index={1} size="thumbnail" style={styles.small} />

@@ -1,13 +1,11 @@
 import { LIMITS, normalizeHandle, type User } from '@drehpunkt/domain';
-import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { TextField } from '../../components/forms/TextField';
+import { SearchField } from '../../components/forms/SearchField';
 import { FriendsGuestScreen } from '../../components/friends/FriendsGuestScreen';
 import { Column } from '../../components/layout/Column';
 import { Screen } from '../../components/layout/Screen';
@@ -72,7 +70,13 @@ function FriendsContent({ user, initialSearchText, section, onSectionChange }: F
   return (
     <Screen header={header} isScrollable={false}>
       <Column gap="md" style={styles.controls}>
-        <HandleSearchField text={searchText} onChangeText={setSearchText} />
+        <SearchField
+          label={t('friends.search.label')}
+          value={searchText}
+          onChangeText={setSearchText}
+          maxLength={LIMITS.nameLength}
+          autoCapitalize="none"
+        />
         {handlePrefix === '' && (
           <SegmentedControl options={SECTIONS} getLabel={getSectionLabel} value={section} onChange={onSectionChange} />
         )}
@@ -86,34 +90,6 @@ function FriendsContent({ user, initialSearchText, section, onSectionChange }: F
   );
 }
 
-function HandleSearchField({ text, onChangeText }: { text: string; onChangeText: (text: string) => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <TextField
-      role="searchbox"
-      icon={Search}
-      label={t('friends.search.label')}
-      isLabelHidden
-      placeholder={t('friends.search.label')}
-      value={text}
-      onChangeText={onChangeText}
-      maxLength={LIMITS.nameLength}
-      autoCapitalize="none"
-      autoCorrect={false}
-      autoComplete="off"
-      enterKeyHint="search"
-      trailing={
-        text !== '' && (
-          <Column style={styles.clearButton}>
-            <IconButton icon={X} variant="plain" label={t('search.clearText')} onPress={() => onChangeText('')} />
-          </Column>
-        )
-      }
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
-  clearButton: { marginEnd: -SPACING.md },
 });

@@ -1,12 +1,10 @@
 import { LIMITS } from '@drehpunkt/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
-import { TextField } from '../../components/forms/TextField';
+import { SearchField } from '../../components/forms/SearchField';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { SPACING } from '../../theme';
@@ -20,29 +18,17 @@ interface SearchHeaderProps {
 export function SearchHeader({ text, onChangeText, onBack }: SearchHeaderProps): ReactNode {
   const { t } = useTranslation();
 
-  const clearButton = (
-    <Column style={styles.clearButton}>
-      <IconButton icon={X} variant="plain" label={t('search.clearText')} onPress={() => onChangeText('')} />
-    </Column>
-  );
   return (
     <Row gap="sm" style={styles.header}>
       <IconButton icon={ChevronLeft} label={t('common.actions.back')} onPress={onBack} />
       <Column isFlexible>
-        <TextField
+        <SearchField
           label={t('search.label')}
-          isLabelHidden
-          role="searchbox"
           placeholder={t('map.search')}
-          icon={Search}
-          trailing={text !== '' && clearButton}
           value={text}
           onChangeText={onChangeText}
           maxLength={LIMITS.textLength}
           autoFocus
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint="search"
         />
       </Column>
     </Row>
@@ -51,5 +37,4 @@ export function SearchHeader({ text, onChangeText, onBack }: SearchHeaderProps):
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
-  clearButton: { marginEnd: -SPACING.md },
 });

@@ -11,7 +11,7 @@ import { QueryStates } from '../../../components/states/QueryStates';
 import { SkeletonRows } from '../../../components/states/Skeleton';
 import { SPACING } from '../../../theme';
 import { InviteState } from '../InviteState';
-import { IncomingRequestCard, OutgoingRequestCard } from './RequestCards';
+import { IncomingRequestCard, OutgoingRequestRow } from './RequestItems';
 
 export function RequestList({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function RequestList({ user }: { user: User }): ReactNode {
 
   function renderRequest({ item: request, index }: { item: FriendRequest; index: number }): ReactElement {
     const isIncoming = request.addresseeId === user.id;
-    const RequestCard = isIncoming ? IncomingRequestCard : OutgoingRequestCard;
+    const RequestItem = isIncoming ? IncomingRequestCard : OutgoingRequestRow;
     return (
       <Column gap="sm">
         {(index === 0 || index === incomingRequests.length) && (
@@ -29,7 +29,7 @@ export function RequestList({ user }: { user: User }): ReactNode {
             {t(isIncoming ? 'friends.requests.incoming' : 'friends.requests.outgoing')}
           </AppText>
         )}
-        <RequestCard key={request.id} request={request} />
+        <RequestItem key={request.id} request={request} />
       </Column>
     );
   }

@@ -17,7 +17,8 @@ export function UserSearchResults({ user, handlePrefix }: { user: User; handlePr
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const query = useUserSearch(handlePrefix);
-  const profiles = useRankingProfiles(user).data ?? [];
+  const { data: profiles = [], isPending, isPlaceholderData } = useRankingProfiles(user);
+  const areFriendsKnown = !isPending && !isPlaceholderData;
   const requests = useFriendRequests(user).data ?? [];
 
   function renderResult({ item: result }: { item: UserSummary }): ReactElement {
@@ -39,7 +40,7 @@ export function UserSearchResults({ user, handlePrefix }: { user: User; handlePr
       ({ requester, addressee }) => requester.handle === handle || addressee.handle === handle,
     );
     if (request) return <PendingUserRow result={result} request={request} />;
-    return <UserRow user={result} trailing={<SendRequestButton key={handle} handle={handle} />} />;
+    return <UserRow user={result} trailing={areFriendsKnown && <SendRequestButton key={handle} handle={handle} />} />;
   }
 
   const emptyState = (

@@ -25,16 +25,14 @@ export function IncomingRequestCard({ request }: { request: FriendRequest }): Re
   );
 }
 
-export function OutgoingRequestCard({ request }: { request: FriendRequest }): ReactNode {
+export function OutgoingRequestRow({ request }: { request: FriendRequest }): ReactNode {
   const age = useFormatters().formatAge(request.createdAtMs, useNow());
   return (
-    <Card style={styles.card}>
-      <UserRow
-        user={request.addressee}
-        subtitle={age}
-        trailing={<RequestActionButton action="cancel" request={request} />}
-      />
-    </Card>
+    <UserRow
+      user={request.addressee}
+      subtitle={age}
+      trailing={<RequestActionButton action="cancel" request={request} />}
+    />
   );
 }
 
