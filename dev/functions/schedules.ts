@@ -20,7 +20,8 @@ function isRunnable(cloudFunction: HttpsFunction | undefined): cloudFunction is 
 
 export async function runSchedule(name: (typeof SCHEDULE_NAMES)[number]): Promise<void> {
   const schedule = functions[name];
-  if (isRunnable(schedule)) await schedule.run({ scheduleTime: new Date().toISOString() });
+  if (!isRunnable(schedule)) throw new Error(`No schedule is named ${name}`);
+  await schedule.run({ scheduleTime: new Date().toISOString() });
 }
 
 export async function runAllSchedules(): Promise<void> {
