@@ -122,6 +122,7 @@ captureDefaultVariant('owner with hidden content', async (scenario) => {
     await callFunctionAs(owner.id, 'saveReply', { shopId, visitId: id, text: 'Danke, bis bald!' });
     await callFunctionAs(owner.id, 'createOffer', {
       shopId,
+      postId: 'upcoming-offer',
       title: 'Çay gratis',
       validFrom: '2099-03-02',
       validTo: '2099-03-08',

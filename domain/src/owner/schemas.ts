@@ -36,7 +36,10 @@ export type RemoveMenuItemRequest = InferType<typeof removeMenuItemSchema>;
 export const setVerifiedPriceSchema = removeMenuItemSchema.shape({ priceCents: priceCentsSchema.required('required') });
 export type SetVerifiedPriceRequest = InferType<typeof setVerifiedPriceSchema>;
 
-export const createOfferSchema = ownedShopSchema.shape({
+/** The client chooses the `postId` of a new post, so that a repeated request creates nothing. */
+const postSchema = ownedShopSchema.shape({ postId: idSchema });
+
+export const createOfferSchema = postSchema.shape({
   title: nameSchema,
   body: optionalTextSchema,
   validFrom: dateSchema,
@@ -44,10 +47,10 @@ export const createOfferSchema = ownedShopSchema.shape({
 });
 export type CreateOfferRequest = InferType<typeof createOfferSchema>;
 
-export const createNewsPostSchema = ownedShopSchema.shape({ body: textSchema });
+export const createNewsPostSchema = postSchema.shape({ body: textSchema });
 export type CreateNewsPostRequest = InferType<typeof createNewsPostSchema>;
 
-export const deletePostSchema = ownedShopSchema.shape({ postId: idSchema });
+export const deletePostSchema = postSchema;
 export type DeletePostRequest = InferType<typeof deletePostSchema>;
 
 export const deleteReplySchema = ownedShopSchema.shape({ visitId: idSchema });

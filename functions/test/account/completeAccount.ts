@@ -75,8 +75,14 @@ async function addOwnership(backend, userId) {
   await approveItem(backend, 'claim', (await readCollection('claims')).find((claim) => claim.shopId === shopId).id);
 
   await backend.callFunction('setVerifiedPrice', userId, { shopId, menuItemId: 'doner-veal', priceCents: 800 });
-  await backend.callFunction('createOffer', userId, { shopId, title: 'Free ayran', validFrom: today, validTo: today });
-  await backend.callFunction('createNewsPost', userId, { shopId, body: 'New oven' });
+  await backend.callFunction('createOffer', userId, {
+    shopId,
+    postId: 'offer-1',
+    title: 'Free ayran',
+    validFrom: today,
+    validTo: today,
+  });
+  await backend.callFunction('createNewsPost', userId, { shopId, postId: 'news-1', body: 'New oven' });
   await backend.callFunction('saveReply', userId, { shopId, visitId: 'answered-visit', text: 'Thanks' });
 }
 

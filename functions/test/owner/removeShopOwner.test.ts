@@ -48,7 +48,7 @@ it('falls back to the community price', async () => {
 it('deletes offers, news and replies', async () => {
   await backend.logVisit();
   await backend.callAsOwner('saveReply', { visitId: 'visit-1', text: 'Thank you' });
-  await backend.callAsOwner('createOffer', OFFER_FIELDS);
+  await backend.callAsOwner('createOffer', { ...OFFER_FIELDS, postId: 'post-1' });
   await seedNews(1);
 
   await removeOwner();

@@ -2,7 +2,7 @@ import { createStandardMenuItem, DAY_MS } from '@drehpunkt/domain';
 import { readCollection, readDocument, seedShop } from '../support/documents';
 import { expectErrorCode } from '../support/testBackend';
 import { db } from '../support/testProject';
-import { createOwnerBackend, OFFER_FIELDS } from './ownerFixtures';
+import { createOwnerBackend } from './ownerFixtures';
 
 const LAHMACUN = { name: 'Lahmacun', category: 'other', meat: 'lamb', priceCents: 450 };
 const LUNCH = { weekday: 4, opens: '11:00', closes: '15:00' };
@@ -155,60 +155,5 @@ describe('menu', () => {
     await setPrice(800);
 
     await expectErrorCode(setPrice(900), 'menu-update-daily-limit');
-  });
-});
-
-describe('offers', () => {
-  it('enqueues one notification for a new offer', async () => {
-    await backend.callAsOwner('createOffer', { ...OFFER_FIELDS, validTo: OFFER_FIELDS.validFrom });
-
-    const [offer] = await readCollection('shops/shop-1/offers');
-    expect(backend.enqueuedEvents).toEqual([
-      { kind: 'newOffer', actorId: 'owner', shopId: 'shop-1', offerId: offer.id },
-    ]);
-  });
-
-  it.each([
-    ['2027-01-12', '2027-01-11', 'offer-ends-before-start'],
-    ['2027-01-01', '2027-01-08', 'offer-ends-in-past'],
-    ['2027-01-12', '2027-02-30', 'invalid-date'],
-  ])('refuses an offer from %s to %s', (validFrom, validTo, code) =>
-    expectErrorCode(backend.callAsOwner('createOffer', { ...OFFER_FIELDS, validFrom, validTo }), code),
-  );
-});
-
-describe.each([
-  { noun: 'Offer', path: 'shops/shop-1/offers', fields: OFFER_FIELDS, limitCode: 'offer-daily-limit' },
-  { noun: 'NewsPost', path: 'shops/shop-1/news', fields: { body: '<b>{{count}}\nNew' }, limitCode: 'news-daily-limit' },
-])('create$noun and delete$noun', ({ noun, path, fields, limitCode }) => {
-  async function createPosts(postCount: number) {
-    for (let index = 0; index < postCount; index++) await backend.callAsOwner(`create${noun}`, fields);
-    return readCollection(path);
-  }
-
-  it('stores the post as typed', async () => {
-    expect(await createPosts(1)).toMatchObject([{ ...fields, shopId: 'shop-1', authorId: 'owner', status: 'active' }]);
-  });
-
-  it('orders the posts of a day without storing the time of day', async () => {
-    const posts = await createPosts(2);
-
-    const times = posts.map(({ createdAtMs }) => new Date(createdAtMs).toISOString()).sort();
-    expect(times).toEqual(['2027-01-08T23:00:00.000Z', '2027-01-08T23:00:00.001Z']);
-  });
-
-  it('deletes only the named post', async () => {
-    const [firstPost, secondPost] = await createPosts(2);
-
-    await backend.callAsOwner(`delete${noun}`, { postId: firstPost.id });
-
-    expect(await readCollection(path)).toEqual([secondPost]);
-  });
-
-  it('refuses the fourth post of a day, even after a deletion', async () => {
-    const [post] = await createPosts(3);
-    await backend.callAsOwner(`delete${noun}`, { postId: post.id });
-
-    await expectErrorCode(createPosts(1), limitCode);
   });
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   AppError,
   getBerlinDate,
@@ -20,30 +19,39 @@ import { runAsOwner } from './ownedShop';
 const OFFER_LIMIT: RateLimit = { errorCode: 'offer-daily-limit', maxCount: LIMITS.offersPerDay, period: 'day' };
 const NEWS_LIMIT: RateLimit = { errorCode: 'news-daily-limit', maxCount: LIMITS.newsPostsPerDay, period: 'day' };
 
+/** Idempotent: a repeated `postId` writes nothing and notifies nobody. */
 export function createOffer(context: ServiceContext, user: User, request: CreateOfferRequest): Promise<void> {
-  const { shopId, validTo } = request;
+  const { postId, ...content } = request;
+  const { shopId, validTo } = content;
 
   return runAsOwner(context, user, shopId, async (scope) => {
+    const collection = getOfferCollection(scope.db, shopId);
+    if ((await scope.transaction.get(collection.doc(postId))).exists) return;
+
     const today = getBerlinDate(scope.now);
     if (validTo < today) throw new AppError('offer-ends-in-past', `validTo ${validTo} precedes ${today}`);
-    const collection = getOfferCollection(scope.db, shopId);
     const quota = await requireQuota(scope, scope.transaction, OFFER_LIMIT, shopId);
-    const offer = { ...request, ...(await createPostFields(scope, user, collection)) };
+    const offer = { ...content, id: postId, ...(await createPostFields(scope, user, collection)) };
 
     quota.consume();
-    scope.transaction.create(collection.doc(offer.id), offer);
-    scope.pendingEvents.push({ kind: 'newOffer', actorId: user.id, shopId, offerId: offer.id });
+    scope.transaction.create(collection.doc(postId), offer);
+    scope.pendingEvents.push({ kind: 'newOffer', actorId: user.id, shopId, offerId: postId });
   });
 }
 
+/** Idempotent: a repeated `postId` writes nothing. */
 export function createNewsPost(context: ServiceContext, user: User, request: CreateNewsPostRequest): Promise<void> {
+  const { postId, ...content } = request;
+
   return runAsOwner(context, user, request.shopId, async (scope, shop) => {
     const collection = getNewsCollection(scope.db, shop.id);
+    if ((await scope.transaction.get(collection.doc(postId))).exists) return;
+
     const quota = await requireQuota(scope, scope.transaction, NEWS_LIMIT, shop.id);
-    const post = { ...request, ...(await createPostFields(scope, user, collection)) };
+    const post = { ...content, id: postId, ...(await createPostFields(scope, user, collection)) };
 
     quota.consume();
-    scope.transaction.create(collection.doc(post.id), post);
+    scope.transaction.create(collection.doc(postId), post);
   });
 }
 
@@ -66,9 +74,9 @@ async function createPostFields(
   { transaction, now }: TransactionScope,
   user: User,
   posts: Query,
-): Promise<Omit<NewsPost, 'shopId' | 'body'>> {
+): Promise<Omit<NewsPost, 'id' | 'shopId' | 'body'>> {
   const [latestPost] = (await transaction.get(posts.orderBy('createdAtMs', 'desc').limit(1))).docs;
   const latestMs: number = latestPost?.get('createdAtMs') ?? 0;
   const midnightMs = getBerlinInstant(getBerlinDate(now), '00:00').getTime();
-  return { id: randomUUID(), authorId: user.id, status: 'active', createdAtMs: Math.max(midnightMs, latestMs + 1) };
+  return { authorId: user.id, status: 'active', createdAtMs: Math.max(midnightMs, latestMs + 1) };
 }
