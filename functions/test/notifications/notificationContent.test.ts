@@ -54,7 +54,7 @@ beforeEach(() =>
     seedShop(),
     seedUser({ id: 'alice', friendIds: ['bob'] }),
     seedWatchers(['bob'], { friendIds: ['alice'] }),
-    seedDocument('shops/shop-1/offers/offer-1', { title: 'Free ayran', status: 'active' }),
+    seedDocument('shops/shop-1/offers/offer-1', { title: 'Free ayran', validFrom: '2027-01-09', status: 'active' }),
     seedDocument('visits/visit-1', createVisitFixture()),
   ]),
 );
@@ -88,6 +88,23 @@ it.each([
   await db.doc('users/bob').update({ language: 'de' });
 
   const [{ payload }] = await deliverEvent({ ...PRICE_EVENT, previousCents });
+
+  expect(payload.body).toBe(expectedBody);
+});
+
+it.each([
+  ['de', 'Neues Angebot ab 10. Januar: Free ayran'],
+  ['en', 'New offer from 10 January: Free ayran'],
+  ['tr', '10 Ocak tarihinde başlayan yeni kampanya: Free ayran'],
+  ['fr', 'Nouvelle offre à partir du 10 janvier\u00A0: Free ayran'],
+  ['es', 'Nueva oferta a partir del 10 de enero: Free ayran'],
+  ['ar', 'عرض جديد ابتداءً من 10 يناير: Free ayran'],
+  ['hi', '10 जनवरी से नया ऑफ़र: Free ayran'],
+])('names the start date of a later offer in %s', async (language, expectedBody) => {
+  await db.doc('users/bob').update({ language });
+  await db.doc('shops/shop-1/offers/offer-1').update({ validFrom: '2027-01-10' });
+
+  const [{ payload }] = await deliverEvent(OFFER_EVENT);
 
   expect(payload.body).toBe(expectedBody);
 });

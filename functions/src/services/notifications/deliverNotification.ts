@@ -29,7 +29,7 @@ export async function deliverNotification(
   event: NotificationEvent,
 ): Promise<void> {
   const { db, now } = context;
-  const notification = await resolveNotification(db, event);
+  const notification = await resolveNotification(context, event);
   if (!notification) return;
 
   const progressReference = getCollection<DeliveryProgress>(db, 'notificationDeliveries').doc(taskId);

@@ -9,7 +9,8 @@ import {
 } from '@drehpunkt/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getOfferCollection, getShopCollection, getUserCollection, getVisitCollection } from '../collections';
-import { formatPriceChange, NOTIFICATION_TEXTS } from './notificationTexts';
+import type { ServiceContext } from '../context';
+import { formatNewOffer, formatPriceChange, NOTIFICATION_TEXTS } from './notificationTexts';
 
 export type Audience = { watchedShopId: string } | { userIds: string[] };
 
@@ -25,11 +26,14 @@ type ShopEvent = Extract<NotificationEvent, { shopId: string }>;
 type FriendEvent = Exclude<NotificationEvent, ShopEvent>;
 
 /** Returns `null` if the subject of `event` was hidden or deleted while the event was queued. */
-export function resolveNotification(db: Firestore, event: NotificationEvent): Promise<Notification | null> {
-  return 'shopId' in event ? resolveShopEvent(db, event) : resolveFriendEvent(db, event);
+export function resolveNotification(
+  { db, now }: ServiceContext,
+  event: NotificationEvent,
+): Promise<Notification | null> {
+  return 'shopId' in event ? resolveShopEvent(db, event, now) : resolveFriendEvent(db, event);
 }
 
-async function resolveShopEvent(db: Firestore, event: ShopEvent): Promise<Notification | null> {
+async function resolveShopEvent(db: Firestore, event: ShopEvent, now: Date): Promise<Notification | null> {
   const shop = (await getShopCollection(db).doc(event.shopId).get()).data();
   if (shop?.status !== 'active') return null;
   const shopFields = { audience: { watchedShopId: shop.id }, title: shop.name, url: createShopLink(shop.id) };
@@ -47,7 +51,7 @@ async function resolveShopEvent(db: Firestore, event: ShopEvent): Promise<Notifi
       return {
         ...shopFields,
         type: 'offers',
-        formatBody: (language) => NOTIFICATION_TEXTS[language].formatOffer(offer.title),
+        formatBody: (language) => formatNewOffer(language, offer, now),
       };
     }
   }
