@@ -26,12 +26,18 @@ export function listUnansweredFacts(shop: Shop, ownAnswers: FactAnswers): Votabl
   );
 }
 
-/** Returns the fields of `shop` that `votes` decide. A community fact that has lost its majority becomes unknown. */
-export function applyFactVotes(shop: Shop, votes: FactAnswers[]): Partial<Shop> {
+/**
+ * Returns the fields of `shop` that `votes` decide. A community fact that had a majority in `previousVotes` and has
+ * lost it becomes unknown. One that the shop's submitter stated never had a majority, and stays until there is one.
+ */
+export function applyFactVotes(shop: Shop, votes: FactAnswers[], previousVotes: FactAnswers[]): Partial<Shop> {
   const consensus = computeConsensus(votes);
+  const previousConsensus = computeConsensus(previousVotes);
   const factSources = { ...shop.factSources };
-  const communityFacts = VOTABLE_FACTS.filter(
-    (fact) => factSources[fact] === 'community' || (isFactKnown(consensus, fact) && !isFactLocked(shop, fact)),
+  const communityFacts = VOTABLE_FACTS.filter((fact) =>
+    isFactKnown(consensus, fact)
+      ? !isFactLocked(shop, fact)
+      : factSources[fact] === 'community' && isFactKnown(previousConsensus, fact),
   );
   for (const fact of communityFacts) {
     if (isFactKnown(consensus, fact)) factSources[fact] = 'community';

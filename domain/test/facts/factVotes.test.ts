@@ -3,7 +3,7 @@ import { createShopFixture } from '../fixtures';
 
 function createVotedShop(overrides, votes) {
   const shop = createShopFixture(overrides);
-  return { ...shop, ...applyFactVotes(shop, votes) };
+  return { ...shop, ...applyFactVotes(shop, votes, []) };
 }
 
 function createHalalVotes(yesCount, noCount) {
@@ -26,7 +26,7 @@ describe('applyFactVotes', () => {
   it.each(['halal', 'cardPayment', 'seating', 'wifi'])('sets only %s and records its source', (amenity) => {
     const votes = [{ [amenity]: true }, { [amenity]: true }];
 
-    expect(applyFactVotes(createShopFixture(), votes)).toEqual({
+    expect(applyFactVotes(createShopFixture(), votes, [])).toEqual({
       [amenity]: true,
       factSources: { [amenity]: 'community' },
     });
@@ -53,11 +53,20 @@ describe('applyFactVotes', () => {
   it('resets a community fact that has lost its majority', () => {
     const shop = createShopFixture({ halal: true, factSources: { name: 'import', halal: 'community' } });
 
-    expect(applyFactVotes(shop, createHalalVotes(1, 0))).toStrictEqual({
+    expect(applyFactVotes(shop, createHalalVotes(1, 0), createHalalVotes(2, 0))).toStrictEqual({
       halal: null,
       factSources: { name: 'import' },
     });
   });
+
+  it.each([{ wifi: true }, { halal: false }])(
+    "keeps a fact of the shop's submitter after the single vote %j",
+    (vote) => {
+      const facts = { halal: true, factSources: { halal: 'community' } };
+
+      expect(createVotedShop(facts, [vote])).toMatchObject(facts);
+    },
+  );
 
   it('sets the sauces that a majority of the sauce voters listed', () => {
     const votes = [{ sauces: ['hot', 'garlic'] }, { sauces: ['garlic', 'hot', 'mango'] }, ...createHalalVotes(3, 0)];

@@ -38,7 +38,7 @@ export function submitFactVote(context: ServiceContext, user: User, request: Sub
 
     quota.consume();
     scope.transaction.set(getFactVoteCollection(scope.db, shop.id).doc(user.id), vote);
-    writeFacts(scope, shop, [...votes.filter(({ userId }) => userId !== user.id), vote]);
+    writeFacts(scope, shop, [...votes.filter(({ userId }) => userId !== user.id), vote], votes);
   });
 }
 
@@ -50,19 +50,26 @@ export async function deleteUserFactVotes(context: ServiceContext, userId: strin
 
 async function deleteVote(scope: TransactionScope, { shopId, userId }: FactVote): Promise<void> {
   const shop = (await scope.transaction.get(getShopCollection(scope.db).doc(shopId))).data();
-  const otherVotes = (await readVotes(scope, shopId)).filter((vote) => vote.userId !== userId);
+  const votes = await readVotes(scope, shopId);
+  const otherVotes = votes.filter((vote) => vote.userId !== userId);
 
   scope.transaction.delete(getFactVoteCollection(scope.db, shopId).doc(userId));
-  if (shop) writeFacts(scope, shop, otherVotes);
+  if (shop) writeFacts(scope, shop, otherVotes, votes);
 }
 
 async function readVotes({ db, transaction }: TransactionScope, shopId: string): Promise<FactVote[]> {
   return (await transaction.get(getFactVoteCollection(db, shopId))).docs.map((snapshot) => snapshot.data());
 }
 
-function writeFacts({ db, transaction }: TransactionScope, shop: Shop, votes: FactVote[]): void {
+function writeFacts(
+  { db, transaction }: TransactionScope,
+  shop: Shop,
+  votes: FactVote[],
+  previousVotes: FactVote[],
+): void {
   const answers = votes.map((vote) => vote.answers);
-  const fields = applyFactVotes(shop, answers);
+  const previousAnswers = previousVotes.map((vote) => vote.answers);
+  const fields = applyFactVotes(shop, answers, previousAnswers);
   // Most votes decide nothing, and a shop update would rebuild the shop's tile.
   if (!isDeepStrictEqual({ ...shop, ...fields }, shop)) updateShop(db, transaction, shop.id, fields);
 }
