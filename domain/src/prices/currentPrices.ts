@@ -27,7 +27,7 @@ export function sortReports(reports: readonly PriceSample[]): PriceSample[] {
 
 export function selectUnexpiredReports(reports: readonly PriceSample[], now: Date): PriceSample[] {
   const cutoffMs = getPriceCutoffMs(now);
-  return reports.filter((report) => report.reportedAtMs >= cutoffMs);
+  return reports.filter((report) => report.reportedAtMs >= cutoffMs && !report.isSuperseded);
 }
 
 export function selectDonerReports(reports: readonly PriceSample[]): PriceSample[] {

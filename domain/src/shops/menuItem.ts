@@ -34,6 +34,8 @@ export interface PriceReport {
   /** `null` once the author's account is deleted. */
   reportedBy: string | null;
   reportedAtMs: number;
+  /** Set by an approved correction: the report stays in the monthly history and counts towards no current price. */
+  isSuperseded?: boolean;
 }
 
 /** The id is deterministic, so concurrent or offline first uses create the same document. */

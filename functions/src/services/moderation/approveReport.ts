@@ -2,19 +2,22 @@ import {
   AppError,
   canApplyAction,
   createCorrectedFields,
+  getBerlinMonth,
   getPriceCutoffMs,
   getReportEffect,
+  isPriceOutlier,
   UNKNOWN_HOURS,
   type Correction,
   type IssueReport,
   type Shop,
   type User,
 } from '@drehpunkt/domain';
-import { getOpeningHoursCollection, getShopCollection } from '../collections';
+import { getOpeningHoursCollection, getPriceReportCollection, getShopCollection } from '../collections';
 import { readActiveMenuItem } from '../contributions/reportTargets';
 import { requireMunicipality } from '../contributions/requireMunicipality';
 import { readPriceState } from '../prices/priceState';
 import { applyPriceUpdate } from '../prices/priceUpdate';
+import { getMonthStartMs } from '../prices/recentReports';
 import { updateShop } from '../shops/shopDocuments';
 import type { TransactionScope } from '../transactionScope';
 import { readDocument, requireDocument } from './documentReads';
@@ -63,7 +66,10 @@ async function applyCorrection(
   updateShop(scope.db, scope.transaction, shopId, { ...createCorrectedFields(shop, correction), ...municipality });
 }
 
-/** One more report would not move a median or an owner price, so the item's contradicting reports are removed. */
+/**
+ * One more report would not move a median or an owner price, so the item's contradicting reports stop counting.
+ * Those of earlier months may have been true then and stay in the monthly history, unless they are outliers.
+ */
 async function correctPrice(
   scope: TransactionScope,
   issueReport: IssueReport,
@@ -72,13 +78,17 @@ async function correctPrice(
 ): Promise<void> {
   const menuItem = await readActiveMenuItem(scope, shop.id, menuItemId);
   const state = await readPriceState(scope, shop);
-  const cutoffMs = getPriceCutoffMs(scope.now);
+  const query = getPriceReportCollection(scope.db, shop.id).where('reportedAtMs', '>=', getPriceCutoffMs(scope.now));
+  const contradictingReports = (await scope.transaction.get(query)).docs
+    .map((snapshot) => snapshot.data())
+    .filter((report) => report.menuItemId === menuItemId && report.priceCents !== priceCents);
+  const monthStartMs = getMonthStartMs(getBerlinMonth(new Date(issueReport.createdAtMs)));
+  const supersededReports = contradictingReports
+    .filter((report) => report.reportedAtMs < monthStartMs && !isPriceOutlier(report.priceCents, priceCents))
+    .map((report) => ({ ...report, isSuperseded: true }));
   await applyPriceUpdate(scope, state, {
     actorId: issueReport.userId,
-    addedReports: [createContributedReport(issueReport, menuItem, priceCents)],
-    removedReports: state.recentReports.filter(
-      (report) =>
-        report.menuItemId === menuItemId && report.priceCents !== priceCents && report.reportedAtMs >= cutoffMs,
-    ),
+    addedReports: [createContributedReport(issueReport, menuItem, priceCents), ...supersededReports],
+    removedReports: contradictingReports,
   });
 }

@@ -24,8 +24,8 @@ function getCacheCollection(db: Firestore): Collection<RecentReportCache> {
 }
 
 export function createPriceSample(report: PriceReport): PriceSample {
-  const { id, menuItemId, category, priceCents, source, reportedAtMs } = report;
-  return { id, menuItemId, category, priceCents, source, reportedAtMs };
+  const { id, menuItemId, category, priceCents, source, reportedAtMs, isSuperseded } = report;
+  return { id, menuItemId, category, priceCents, source, reportedAtMs, isSuperseded };
 }
 
 export function getMonthStartMs(month: string): number {
