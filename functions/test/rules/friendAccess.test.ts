@@ -6,7 +6,8 @@ import {
 } from '@drehpunkt/app/src/api/friendQueries';
 import { createClientBackend, seedVisits } from '../friends/feedClient';
 import { createFriendBackend } from '../friends/friendBackend';
-import { seedDocument } from '../support/documents';
+import { seedDocument, seedShop, seedUser } from '../support/documents';
+import { createVisitRequest } from '../visits/visitFixtures';
 
 const DENIAL = { code: 'permission-denied' };
 
@@ -90,6 +91,17 @@ describe("alice's visits, stats and achievements", () => {
 
     await expect(runQuery(createClientBackend('bob'))).rejects.toMatchObject(DENIAL);
   });
+});
+
+it("omits a review from a friend's feed query once a moderator has hidden it", async () => {
+  await Promise.all([seedShop(), seedUser({ id: 'moderator', role: 'moderator' })]);
+  await backend.createFriendship('bob', 'alice');
+  await backend.callFunction('logVisit', 'alice', createVisitRequest({ id: 'visit-2' }));
+  const target = { kind: 'review', visitId: 'visit-2' };
+
+  await backend.callFunction('moderateContent', 'moderator', { target, action: 'hide', reason: 'Spam' });
+
+  expect(await READS.feedQuery(createClientBackend('bob'))).toMatchObject([{ id: 'visit-1' }]);
 });
 
 describe("alice's requests", () => {
