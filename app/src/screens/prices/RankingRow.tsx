@@ -1,4 +1,4 @@
-import { parseAreaId, type RankingEntry } from '@drehpunkt/domain';
+import { parseAreaId, type AreaRankingEntry } from '@drehpunkt/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ import { useStackNavigation } from '../../routes';
 import { formatAreaName } from './areaPath';
 
 interface RankingRowProps {
-  entry: RankingEntry;
+  entry: AreaRankingEntry;
   onOpenArea: (areaId: string) => void;
 }
 

@@ -1,4 +1,4 @@
-import type { RankingEntry, StateCode } from '@drehpunkt/domain';
+import type { AreaRankingEntry, StateCode } from '@drehpunkt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,11 +18,11 @@ const SHADE_OPACITIES = [0.22, 0.4, 0.6, 0.8, 1];
 const MAX_TAP_DISTANCE = 10;
 
 interface StateMapProps {
-  ranking: RankingEntry[];
+  ranking: AreaRankingEntry[];
   onOpenArea: (areaId: string) => void;
 }
 
-function getShadeOpacity(priceCents: number, ranking: RankingEntry[]): number | undefined {
+function getShadeOpacity(priceCents: number, ranking: AreaRankingEntry[]): number | undefined {
   const pricesCents = ranking.flatMap((entry) => entry.priceCents ?? []);
   const lowestCents = Math.min(...pricesCents);
   const rangeCents = Math.max(...pricesCents) - lowestCents;
