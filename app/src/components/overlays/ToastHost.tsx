@@ -11,6 +11,8 @@ const TOAST_DURATION_MS = 4500;
 const ACTION_TOAST_DURATION_MS = 8000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 84;
+/** Clears the map's search bar and filter chips. */
+const TOP_OFFSET = 118;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
@@ -30,9 +32,12 @@ export function ToastHost(): ReactNode {
     toast?.action?.onPress();
   }
 
+  const offset = toast.edge === 'top' ? { top: insets.top + TOP_OFFSET } : { bottom: insets.bottom + BOTTOM_OFFSET };
+
   return (
     <KeyboardStickyView
-      style={[styles.container, !toast.action && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      enabled={toast.edge === 'bottom'}
+      style={[styles.container, !toast.action && styles.passive, offset]}
     >
       <Animated.View entering={FadeInDown.duration(DURATIONS_MS.panel)} style={styles.toast}>
         <AppText variant="caption" color="textInverse" style={styles.message}>

@@ -7,12 +7,13 @@ import type { Action } from '../controls/TextButton';
 export interface Toast {
   message: string;
   action?: Action;
+  edge: 'top' | 'bottom';
 }
 
 export const useToastStore = create<{ toast: Toast | null }>()(() => ({ toast: null }));
 
-export function showToast(message: string, action?: Action): void {
-  useToastStore.setState({ toast: { message, action } });
+export function showToast(message: string, options: Partial<Omit<Toast, 'message'>> = {}): void {
+  useToastStore.setState({ toast: { message, edge: 'bottom', ...options } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

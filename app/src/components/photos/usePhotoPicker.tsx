@@ -26,7 +26,8 @@ export function usePhotoPicker(maxCount: number, onImport: (photo: LocalPhoto) =
 
   async function openCamera(): Promise<string[]> {
     if ((await imagePicker.requestCameraPermission()) === 'granted') return imagePicker.openCamera();
-    showToast(t('photos.cameraDenied'), { label: t('photos.openSettings'), onPress: () => system.openSettings() });
+    const action = { label: t('photos.openSettings'), onPress: () => system.openSettings() };
+    showToast(t('photos.cameraDenied'), { action });
     return [];
   }
 

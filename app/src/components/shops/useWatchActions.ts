@@ -31,7 +31,7 @@ export function useWatchActions(): WatchActions {
     system.triggerHaptic('selection');
     try {
       await deleteWatchItem(backend, item);
-      showToast(t('watchlist.removed'), { label: t('watchlist.undo'), onPress: () => addWatchItem(item) });
+      showToast(t('watchlist.removed'), { action: { label: t('watchlist.undo'), onPress: () => addWatchItem(item) } });
     } catch (error) {
       showErrorToast(error);
     }

@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCallableMutation } from '../../api/useCallableMutation';
+import { useRequestId } from '../../api/useRequestId';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
 import { confirmUnusualPrice } from '../../components/forms/confirmUnusualPrice';
@@ -26,7 +27,6 @@ import { Section } from '../../components/layout/Section';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useFormatters } from '../../i18n/formatters';
 import { ReportedShopCard } from './ReportedShopCard';
-import { useRequestId } from './useRequestId';
 import { useScrollToLastField } from './useScrollToLastField';
 
 const formSchema = submitMenuItemSchema

@@ -15,3 +15,7 @@ export const useOrderStore = create<{ order: Order }>()(
 export function updateOrder(fields: Partial<Order>): void {
   useOrderStore.setState(({ order }) => ({ order: { ...order, ...fields } }));
 }
+
+export function resetOrder(): void {
+  useOrderStore.setState({ order: DEFAULT_ORDER });
+}

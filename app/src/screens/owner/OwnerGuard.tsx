@@ -1,4 +1,5 @@
 import type { Shop } from '@drehpunkt/domain';
+import { useIsFocused } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,7 @@ interface OwnershipCheckProps extends Omit<OwnerGuardProps, 'title'> {
 }
 
 function OwnershipCheck({ shopId, userId, header, children }: OwnershipCheckProps): ReactNode {
-  const query = useOwnedShops(userId);
+  const query = useOwnedShops(userId, useIsFocused());
   const ownedShops = query.data ?? [];
   const shop = shopId ? ownedShops.find(({ id }) => id === shopId) : ownedShops[0];
   if (shop) return children({ shop, ownerId: userId, header }, ownedShops);

@@ -1,4 +1,5 @@
 import type { User } from '@drehpunkt/domain';
+import { useIsFocused } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -16,7 +17,7 @@ import { useIncomingRequestCount } from '../friends/useIncomingRequestCount';
 export function RoleLinks({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { data: ownedShops = [] } = useOwnedShops(user.id);
+  const { data: ownedShops = [] } = useOwnedShops(user.id, useIsFocused());
   const isOwner = ownedShops.length > 0;
   const isModerator = user.role === 'moderator';
   if (!isOwner && !isModerator) return null;

@@ -1,9 +1,11 @@
 import type { Profile, User } from '@drehpunkt/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../api/profiles';
+import { createUserKey } from '../../api/queryKeys';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { Row } from '../../components/layout/Row';
@@ -43,7 +45,13 @@ export function ProfileScreen(): ReactNode {
 function UserProfile({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const queryClient = useQueryClient();
   const query = useProfile(user.id);
+
+  function refreshProfile(): Promise<void> {
+    query.refetch();
+    return queryClient.invalidateQueries({ queryKey: createUserKey(user.id) });
+  }
 
   const header = (
     <Row gap="sm" style={styles.header}>
@@ -58,7 +66,7 @@ function UserProfile({ user }: { user: User }): ReactNode {
     </Row>
   );
   return (
-    <Screen header={header} onRefresh={query.refetch}>
+    <Screen header={header} onRefresh={refreshProfile}>
       <ConnectionBanner query={query} />
       <ModerationNotices user={user} />
       <QueuedVisits />

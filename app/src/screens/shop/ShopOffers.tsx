@@ -35,7 +35,7 @@ function OfferWithDetails({ offer }: { offer: Offer }): ReactNode {
         title={offer.title}
         footer={<Button variant="plain" isCompact icon={Flag} label={t('shop.report.offer')} onPress={reportOffer} />}
       >
-        <UserText>{offer.body}</UserText>
+        {offer.body ? <UserText>{offer.body}</UserText> : null}
         <AppText variant="caption" color="textMuted">
           {t('shop.offer.validity', {
             from: formatDate(offer.validFrom, 'date'),

@@ -13,6 +13,11 @@ export interface ShopDetail {
   isOwner: boolean;
 }
 
+/** A moderator can also read hidden shops and other users' pending ones, which must not reach the map. */
+function isListedForUser({ status, createdBy }: Shop, userId: string | undefined): boolean {
+  return status === 'active' || (status === 'pending' && createdBy === userId);
+}
+
 /** Falls back to the cached summary until the shop has loaded, and updates the cache from the server's response. */
 export function useShopDetail(shopId: string): { detail: ShopDetail | null; query: QueryState<unknown> } {
   const userId = useCurrentUser()?.id;
@@ -20,11 +25,12 @@ export function useShopDetail(shopId: string): { detail: ShopDetail | null; quer
   const query = useShop(shopId);
   const { data } = query;
   const isMissing = getErrorCode(query.error) === 'shop-not-found';
+  const isUnlisted = isMissing || (data !== undefined && !isListedForUser(data.shop, userId));
 
   useEffect(() => {
-    if (isMissing || data?.shop.status === 'hidden') removeCachedShop(shopId);
+    if (isUnlisted) removeCachedShop(shopId);
     else if (data) updateCachedShop(summarizeShop(data.shop, data.hours));
-  }, [shopId, data, isMissing]);
+  }, [shopId, data, isUnlisted]);
 
   if (isMissing) return { query, detail: null };
   if (data) {

@@ -37,6 +37,7 @@ describe('OwnerOffersScreen', () => {
 
     expect(createOffer).toHaveBeenCalledWith({
       shopId: 'shop-1',
+      postId: expect.any(String),
       title: 'Free tea',
       body: '',
       validFrom: '2027-02-01',
@@ -60,6 +61,18 @@ describe('OwnerNewsScreen', () => {
     await pressControl('New post');
 
     expect(screen.getByLabelText('What’s new?')).toHaveDisplayValue('');
+  });
+
+  it('gives the next post its own postId although the text is equal', async () => {
+    const createNewsPost = jest.fn();
+    const { pressControl, enterText } = await renderDraft(createNewsPost);
+    await pressControl('Publish');
+
+    await pressControl('New post');
+    await enterText('What’s new?', 'Fresh bread');
+    await pressControl('Publish');
+
+    expect(createNewsPost.mock.calls[1][0].postId).not.toBe(createNewsPost.mock.calls[0][0].postId);
   });
 
   it('keeps the text when the device is offline', async () => {
@@ -100,6 +113,22 @@ describe('OwnerNewsScreen', () => {
 
     expect(await screen.findByText('Advertises another business')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['createOffer', 'OwnerOffers', 'New offer', 'Title'],
+  ['createNewsPost', 'OwnerNews', 'New post', 'What’s new?'],
+])('repeats the postId of %s after a lost response', async (callableName, route, buttonName, fieldLabel) => {
+  const callable = jest.fn().mockRejectedValue(new AppError('offline', 'No response'));
+  const { pressControl, enterText } = await renderOwnerScreen(route, { callables: { [callableName]: callable } });
+  await pressControl(buttonName);
+  await enterText(fieldLabel, 'Free tea');
+
+  await pressControl('Publish');
+  await pressControl('Publish');
+
+  const postIds = callable.mock.calls.map(([request]) => request.postId);
+  expect(postIds).toEqual([expect.any(String), postIds[0]]);
 });
 
 describe('OwnerReviewsScreen', () => {

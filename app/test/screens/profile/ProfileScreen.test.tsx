@@ -1,7 +1,9 @@
 import { createShopFixture } from '@drehpunkt/domain/test/fixtures';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { renderApp } from '../../support/renderApp';
-import { createPastVisit, createProfileDocuments, currentUser, storeQueuedVisit } from './profileFixtures';
+import { storeQueuedVisit } from '../../support/storeQueuedVisit';
+import { createPastVisit, createProfileDocuments, currentUser } from './profileFixtures';
 
 /** A current streak of 2 weeks, a week without a visit, and an earlier streak of 3 weeks. */
 const VISITS = [
@@ -81,10 +83,21 @@ describe('profile', () => {
     expect(screen.queryByRole('button', { name: /Owner dashboard|Admin queue/ })).toBeNull();
   });
 
-  it('offers the owner dashboard as soon as a claim is approved', async () => {
-    const { backend } = await renderProfile();
-
+  it('offers a newly approved owner the dashboard on return to the tab', async () => {
+    const { backend, user } = await renderProfile();
+    await user.press(screen.getByRole('tab', { name: 'Watchlist' }));
     await act(() => backend.setDocument('shops/shop-1', createShopFixture({ ownerId: 'alice' })));
+
+    await user.press(screen.getByRole('tab', { name: 'Profile' }));
+
+    expect(await screen.findByRole('button', { name: /Owner dashboard/ })).toBeVisible();
+  });
+
+  it('offers a newly approved owner the dashboard after a pull to refresh', async () => {
+    const { backend } = await renderProfile();
+    await act(() => backend.setDocument('shops/shop-1', createShopFixture({ ownerId: 'alice' })));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
     expect(await screen.findByRole('button', { name: /Owner dashboard/ })).toBeVisible();
   });

@@ -2,7 +2,8 @@ import { AppError } from '@drehpunkt/domain';
 import { screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../support/fakeBackend';
 import { renderApp } from '../../support/renderApp';
-import { createPastVisit, createProfileDocuments, currentUser, storeQueuedVisit } from './profileFixtures';
+import { storeQueuedVisit } from '../../support/storeQueuedVisit';
+import { createPastVisit, createProfileDocuments, currentUser } from './profileFixtures';
 
 function renderHistory(visits, options = {}) {
   return renderApp({ route: 'VisitHistory', currentUser, documents: createProfileDocuments(visits), ...options });

@@ -1,7 +1,5 @@
 import { applyVisitToStats, createEmptyProfile, createEmptyUserStats, DAY_MS, summarizeStats } from '@drehpunkt/domain';
 import { createUserFixture, createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createVisitQueueStorage } from '../../../src/sync/visitQueueStorage';
 
 export const currentUser = createUserFixture();
 
@@ -16,9 +14,4 @@ export function createProfileDocuments(visits, achievementCodes = []) {
     'profiles/alice': { ...createEmptyProfile(currentUser), ...summarizeStats(stats), achievementCodes },
     ...Object.fromEntries(visits.map((visit) => [`visits/${visit.id}`, visit])),
   };
-}
-
-export function storeQueuedVisit(overrides = {}) {
-  const visit = { ...createVisitFixture({ id: 'queued-1' }), mayBeCommitted: false, failure: null, ...overrides };
-  return createVisitQueueStorage(AsyncStorage).writeVisit(visit);
 }

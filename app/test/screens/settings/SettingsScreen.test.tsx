@@ -6,7 +6,8 @@ import { addRecentSearch } from '../../../src/catalog/search/recentSearchStore';
 import { createFakePhotoServices } from '../../support/fakePhotoServices';
 import { createFakePushServices } from '../../support/fakePushServices';
 import { advanceTimers, renderApp } from '../../support/renderApp';
-import { currentUser, storeQueuedVisit } from '../profile/profileFixtures';
+import { storeQueuedVisit } from '../../support/storeQueuedVisit';
+import { currentUser } from '../profile/profileFixtures';
 
 function renderSettings(options = {}) {
   return renderApp({ route: 'Settings', currentUser, ...options });

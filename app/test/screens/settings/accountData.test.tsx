@@ -2,7 +2,8 @@ import { AppError } from '@drehpunkt/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { advanceTimers, renderApp } from '../../support/renderApp';
-import { currentUser, storeQueuedVisit } from '../profile/profileFixtures';
+import { storeQueuedVisit } from '../../support/storeQueuedVisit';
+import { currentUser } from '../profile/profileFixtures';
 
 function createRejection(code) {
   return () => Promise.reject(new AppError(code, 'Injected failure'));

@@ -237,6 +237,14 @@ describe('availability', () => {
     expect(getCachedShop('shop-1')).toMatchObject({ priceCents: 750 });
   });
 
+  it("does not cache another user's pending shop that a moderator opens", async () => {
+    const moderator = createUserFixture({ role: 'moderator' });
+
+    await renderShopDetail({ shop: { status: 'pending', createdBy: 'bob' }, currentUser: moderator });
+
+    expect(getCachedShop('shop-1')).toBeNull();
+  });
+
   it('drops the cached summary of a shop that is no longer listed', async () => {
     updateCachedShop(createShopSummaryFixture());
 

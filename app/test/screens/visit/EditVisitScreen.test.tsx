@@ -3,7 +3,8 @@ import { createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { advanceTimers } from '../../support/renderApp';
-import { renderVisitScreen, seedQueuedVisit } from './visitScreenDriver';
+import { storeQueuedVisit } from '../../support/storeQueuedVisit';
+import { renderVisitScreen } from './visitScreenDriver';
 
 describe('a stored visit', () => {
   function renderStoredVisit(overrides = {}, callables = {}) {
@@ -81,7 +82,7 @@ describe('a stored visit', () => {
 
 describe('a queued visit', () => {
   it('is sent once, with its changes, although the connection returns during the edit', async () => {
-    await seedQueuedVisit();
+    await storeQueuedVisit();
     const app = await renderVisitScreen({ route: 'EditVisit', isOnline: false });
 
     await app.setOnline(true);
@@ -93,7 +94,7 @@ describe('a queued visit', () => {
   });
 
   it('is discarded after a confirmation', async () => {
-    await seedQueuedVisit();
+    await storeQueuedVisit();
     const app = await renderVisitScreen({ route: 'EditVisit', isOnline: false });
 
     await app.pressButton('Delete visit');
@@ -103,7 +104,7 @@ describe('a queued visit', () => {
   });
 
   it('cannot be edited while the server may already have it', async () => {
-    await seedQueuedVisit({ mayBeCommitted: true });
+    await storeQueuedVisit({ mayBeCommitted: true });
 
     await renderVisitScreen({ route: 'EditVisit', isOnline: false });
 

@@ -2,12 +2,13 @@ import { AppError, MINUTE_MS } from '@drehpunkt/domain';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { advanceTimers } from '../../support/renderApp';
-import { PLAIN_RESPONSE, renderVisitScreen, seedQueuedVisit } from './visitScreenDriver';
+import { storeQueuedVisit } from '../../support/storeQueuedVisit';
+import { PLAIN_RESPONSE, renderVisitScreen } from './visitScreenDriver';
 
 const FIRST_VISIT_RESPONSE = { ...PLAIN_RESPONSE, earnedAchievementCodes: ['first-visit'] };
 
 async function renderQueuedVisit(logVisit, options = {}) {
-  await seedQueuedVisit();
+  await storeQueuedVisit();
   return renderVisitScreen({ route: 'VisitSaved', callables: { logVisit }, ...options });
 }
 
@@ -59,7 +60,7 @@ describe('results', () => {
   });
 
   it('sends a visit without its missing photo after a confirmation', async () => {
-    await seedQueuedVisit({ photos: [{ fileName: 'missing.jpg', uploadId: 'missing', photoId: null }] });
+    await storeQueuedVisit({ photos: [{ fileName: 'missing.jpg', uploadId: 'missing', photoId: null }] });
     const app = await renderVisitScreen({ route: 'VisitSaved' });
 
     await app.pressButton('Send without failed photos');

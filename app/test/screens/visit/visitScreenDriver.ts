@@ -1,19 +1,11 @@
-import { createShopFixture, createUserFixture, createVisitFixture } from '@drehpunkt/domain/test/fixtures';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { createVisitQueueStorage } from '../../../src/sync/visitQueueStorage';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 
 export const PLAIN_RESPONSE = { earnedAchievementCodes: [], isPriceRefused: false };
 
 export function createPriceFixture(priceCents) {
   return { priceCents, source: 'community', reportCount: 3, reportDate: '2027-01-05' };
-}
-
-/** Call it before rendering. */
-export function seedQueuedVisit(overrides = {}) {
-  const visit = { ...createVisitFixture(), mayBeCommitted: false, failure: null, ...overrides };
-  return createVisitQueueStorage(AsyncStorage).writeVisit(visit);
 }
 
 /** Renders a visit screen for alice, at a shop whose döner costs €7.00. */

@@ -11,11 +11,6 @@ import { updateCachedShop } from '../../../src/catalog/cachedShops';
 import { createFakeBackend } from '../../support/fakeBackend';
 import { renderApp } from '../../support/renderApp';
 
-// Jest would load the precompiled build, whose callbacks are not all worklets. Metro loads the source.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 const currentUser = createUserFixture();
 const OFFLINE_ERROR = new AppError('offline', 'The device has no network connection');
 const WATCH_ITEM = { userId: 'alice', shopId: 'shop-1', createdAtMs: 1 };

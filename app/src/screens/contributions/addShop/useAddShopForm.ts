@@ -4,12 +4,12 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { useCallableMutation, type CallableMutation } from '../../../api/useCallableMutation';
+import { useRequestId } from '../../../api/useRequestId';
 import { showShopOnMap } from '../../../catalog/mapStore';
 import { useDiscardConfirmation } from '../../../components/forms/useDiscardConfirmation';
 import { showToast } from '../../../components/overlays/toastStore';
 import { useStackNavigation } from '../../../routes';
 import { useServices } from '../../../services/appServices';
-import { useRequestId } from '../useRequestId';
 
 const formSchema = submitShopSchema.omit(['id', 'lat', 'lng']);
 
@@ -33,7 +33,8 @@ export function useAddShopForm(): AddShopForm {
 
   function showSubmittedShop(shop: Coordinates & { id: string }): void {
     system.triggerHaptic('success');
-    showToast(t('contributions.addShop.submitted'));
+    // The new shop's card occupies the bottom of the map.
+    showToast(t('contributions.addShop.submitted'), { edge: 'top' });
     showShopOnMap(shop);
     allowExit();
     navigation.popTo('Tabs', { screen: 'Map' });

@@ -1,11 +1,11 @@
 import type { ReportIssueRequest } from '@drehpunkt/domain';
 import { useTranslation } from 'react-i18next';
 import { useCallableMutation } from '../../../api/useCallableMutation';
+import { useRequestId } from '../../../api/useRequestId';
 import { useDiscardConfirmation } from '../../../components/forms/useDiscardConfirmation';
 import { showToast } from '../../../components/overlays/toastStore';
 import { useStackNavigation } from '../../../routes';
 import { useServices } from '../../../services/appServices';
-import { useRequestId } from '../useRequestId';
 
 interface IssueReporter {
   isPending: boolean;

@@ -3,19 +3,25 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRequestId } from '../../../api/useRequestId';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormSheet, type SheetVisibility } from '../FormSheet';
 import { SubmitControls } from '../SubmitControls';
 import { useOwnerMutation } from '../useOwnerMutation';
 
+const formSchema = createNewsPostSchema.omit(['postId']);
+
 export function NewsSheet({ shopId, ...visibility }: SheetVisibility & { shopId: string }): ReactNode {
   const { t } = useTranslation();
+  const getRequestId = useRequestId();
   const mutation = useOwnerMutation('createNewsPost', shopId, t('owner.news.published'));
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(createNewsPostSchema),
+    resolver: yupResolver(formSchema),
     defaultValues: { shopId, body: '' },
   });
-  const submitForm = handleSubmit((request) => mutation.sendRequest(request, visibility.onClose));
+  const submitForm = handleSubmit((values) =>
+    mutation.sendRequest({ ...values, postId: getRequestId(values) }, visibility.onClose),
+  );
 
   return (
     <FormSheet

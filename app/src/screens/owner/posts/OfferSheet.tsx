@@ -3,6 +3,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRequestId } from '../../../api/useRequestId';
 import { useNow } from '../../../catalog/useNow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { DateRangeFields, type DateRange } from '../DateRangeFields';
@@ -12,12 +13,15 @@ import { useOwnerMutation } from '../useOwnerMutation';
 
 const DEFAULT_DURATION_DAYS = 7;
 
+const formSchema = createOfferSchema.omit(['postId']);
+
 export function OfferSheet({ shopId, ...visibility }: SheetVisibility & { shopId: string }): ReactNode {
   const { t } = useTranslation();
   const today = getBerlinDate(useNow());
+  const getRequestId = useRequestId();
   const mutation = useOwnerMutation('createOffer', shopId, t('owner.offers.published'));
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(createOfferSchema),
+    resolver: yupResolver(formSchema),
     defaultValues: {
       shopId,
       title: '',
@@ -28,7 +32,9 @@ export function OfferSheet({ shopId, ...visibility }: SheetVisibility & { shopId
   });
   const validFrom = useController({ control, name: 'validFrom' }).field;
   const validTo = useController({ control, name: 'validTo' }).field;
-  const submitForm = handleSubmit((request) => mutation.sendRequest(request, visibility.onClose));
+  const submitForm = handleSubmit((values) =>
+    mutation.sendRequest({ ...values, postId: getRequestId(values) }, visibility.onClose),
+  );
 
   function changeValidity({ firstDate, lastDate }: DateRange): void {
     validFrom.onChange(firstDate);
