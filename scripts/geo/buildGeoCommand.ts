@@ -28,7 +28,8 @@ async function writeGeneratedFile(basePath: string, content: object | string): P
 
 runCommand(async () => {
   const [sourceDirectory] = parseArgs({ allowPositionals: true }).positionals;
-  if (!sourceDirectory) throw new Error('Usage: npm run build:geo -- SOURCE_DIRECTORY (see docs/shop-data.md)');
+  if (!sourceDirectory)
+    throw new Error('Usage: npm run build:geo -- SOURCE_DIRECTORY (see docs/features/shop-data.md)');
 
   const { municipalities, states, settlements, world } = readGeoSources(resolveArgumentPath(sourceDirectory));
   const placeTables = buildPlaceTables(municipalities, settlements);
