@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '@drehpunkt/domain';
+
 const WORKER_COUNT = 4;
 
 /** Processes up to four chunks at a time. After a failure no further chunk starts. */
@@ -7,7 +9,7 @@ export async function processInChunks<Item>(
   processChunk: (chunk: Item[]) => Promise<void>,
 ): Promise<void> {
   function* generateChunks(): Generator<Item[]> {
-    for (let start = 0; start < items.length; start += chunkSize) yield items.slice(start, start + chunkSize);
+    yield* splitIntoChunks(items, chunkSize);
   }
 
   // The workers share one iterator; a loop that throws closes it.

@@ -11,7 +11,7 @@ import { seedDemoShops, seedImportedShops } from './shops/seedShops';
 
 /** Seeds an empty database. Real shops from `shopsFile` get no invented prices or reviews. */
 export async function seedDatabase(shopsFile?: string): Promise<void> {
-  const context: ServiceContext = { ...createDevContext(), notificationQueue: { enqueue: async () => {} } };
+  const context: ServiceContext = { ...createDevContext(), notificationQueue: { enqueueEvent: async () => {} } };
   const marker = context.db.doc('development/seed');
   const markerSnapshot = await marker.get();
   if (markerSnapshot.get('isComplete')) return;

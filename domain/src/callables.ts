@@ -3,7 +3,6 @@ import type { AccountCallables } from './account';
 import type { ContributionCallables } from './contributions';
 import type { FactCallables } from './facts';
 import type { FriendCallables } from './friends';
-import type { MediaCallables } from './media';
 import type { ModerationCallables } from './moderation';
 import type { NotificationCallables } from './notifications';
 import type { OwnerCallables } from './owner';
@@ -14,7 +13,6 @@ import type { VisitCallables } from './visits';
 /** Request and response types of every callable function, by name. */
 export type Callables = AuthCallables &
   VisitCallables &
-  MediaCallables &
   ReviewCallables &
   ProfileCallables &
   NotificationCallables &

@@ -6,10 +6,8 @@ import { FACT_ERROR_CODES } from './facts/contract';
 import { FRIEND_ERROR_CODES } from './friends/contract';
 import { MEDIA_ERROR_CODES } from './media/contract';
 import { MODERATION_ERROR_CODES } from './moderation/contract';
-import { NOTIFICATION_ERROR_CODES } from './notifications/contract';
 import { OWNER_ERROR_CODES } from './owner/contract';
 import { REVIEW_ERROR_CODES } from './reviews/contract';
-import { PROFILE_ERROR_CODES } from './stats/contract';
 import { VISIT_ERROR_CODES } from './visits/contract';
 
 /** Stable codes that the server returns and the app translates. */
@@ -19,8 +17,6 @@ export const ERROR_CODES = [
   ...VISIT_ERROR_CODES,
   ...MEDIA_ERROR_CODES,
   ...REVIEW_ERROR_CODES,
-  ...PROFILE_ERROR_CODES,
-  ...NOTIFICATION_ERROR_CODES,
   ...FRIEND_ERROR_CODES,
   ...OWNER_ERROR_CODES,
   ...CONTRIBUTION_ERROR_CODES,

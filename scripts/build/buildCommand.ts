@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { runCommand } from '../runCommand';
 import { assertNoDevModules } from './devModuleCheck';
 import { createFunctionsBuildOptions } from './functionsBuildOptions';
 
@@ -44,7 +45,4 @@ async function runBuildCommand(targets: string[]): Promise<void> {
   }
 }
 
-runBuildCommand(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(() => runBuildCommand(process.argv.slice(2)));

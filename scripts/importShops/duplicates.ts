@@ -1,4 +1,4 @@
-import { computeDistanceMeters, LIMITS, normalizeSearchText, type Coordinates } from '@drehpunkt/domain';
+import { computeDistanceMeters, groupBy, LIMITS, normalizeSearchText } from '@drehpunkt/domain';
 import { getShopCollection } from '@drehpunkt/functions/src/services/collections';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ShopWithHours } from './importedFacts';
@@ -12,12 +12,13 @@ export async function removeStoredDuplicates(db: Firestore, shops: ShopWithHours
   const { docs: snapshots } = await getShopCollection(db).select('name', 'lat', 'lng').get();
   const storedIds = new Set(snapshots.map(({ id }) => id));
 
-  const otherPositionsByName = new Map<string, Coordinates[]>();
-  for (const snapshot of snapshots.filter(({ id }) => !importedIds.has(id))) {
-    const { name, lat, lng } = snapshot.data();
-    const normalizedName = normalizeSearchText(name);
-    otherPositionsByName.set(normalizedName, [...(otherPositionsByName.get(normalizedName) ?? []), { lat, lng }]);
-  }
+  const otherShops = snapshots
+    .filter(({ id }) => !importedIds.has(id))
+    .map((snapshot) => {
+      const { name, lat, lng } = snapshot.data();
+      return { name, lat, lng };
+    });
+  const otherPositionsByName = groupBy(otherShops, ({ name }) => normalizeSearchText(name));
 
   return shops.filter(({ shop }) => {
     if (storedIds.has(shop.id)) return true;

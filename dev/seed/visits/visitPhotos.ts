@@ -52,7 +52,7 @@ export async function attachDemoPhotos(context: ServiceContext, random: Random, 
       photoIds,
       previousPhotoIds: [],
     });
-    attachment.write();
+    attachment.writeChanges();
     return { ...visit, photos: attachment.photos };
   });
 }

@@ -8,3 +8,4 @@ export * from './groupBy';
 export * from './languages';
 export * from './limits';
 export * from './money';
+export * from './splitIntoChunks';

@@ -1,3 +1,1 @@
 export const MEDIA_ERROR_CODES = ['photo-invalid', 'photo-too-large', 'photo-daily-limit', 'photo-not-found'] as const;
-
-export type MediaCallables = object;

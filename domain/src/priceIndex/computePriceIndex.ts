@@ -7,7 +7,7 @@ import {
   summarizeShopPrice,
   type AreaSummary,
   type PriceArea,
-  type RankingEntry,
+  type AreaRankingEntry,
 } from './priceArea';
 
 /** An entry with the longest id and name takes about 500 bytes, so a page stays far below Firestore's 1 MiB. */
@@ -115,7 +115,7 @@ function compareAreas(first: AreaSummary, second: AreaSummary): number {
   );
 }
 
-function rankAreas(areas: readonly AreaSummary[]): RankingEntry[] {
+function rankAreas(areas: readonly AreaSummary[]): AreaRankingEntry[] {
   const sortedAreas = [...areas].sort(compareAreas);
   let rank = 0;
   return sortedAreas.map((area, index) => {

@@ -28,7 +28,7 @@ export interface AreaSummary {
   isVerified: boolean;
 }
 
-export interface RankingEntry extends AreaSummary {
+export interface AreaRankingEntry extends AreaSummary {
   /** Equal prices share a rank; `null` without a price. */
   rank: number | null;
 }
@@ -40,7 +40,7 @@ export interface PriceArea extends AreaSummary {
   /** Medians by `YYYY-MM`; a month without enough data has no entry. */
   monthlyCents: Record<string, number>;
   /** Areas of the next level, cheapest first, then those without a price. */
-  ranking: RankingEntry[];
+  ranking: AreaRankingEntry[];
   pageCount: number;
   /** The time of the rebuild that last changed the area; `null` for an area that is not stored. */
   updatedAtMs: number | null;

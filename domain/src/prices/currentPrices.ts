@@ -25,7 +25,7 @@ export function sortReports(reports: readonly PriceSample[]): PriceSample[] {
   );
 }
 
-export function selectUnexpiredReports(reports: readonly PriceSample[], now: Date): PriceSample[] {
+function selectUnexpiredReports(reports: readonly PriceSample[], now: Date): PriceSample[] {
   const cutoffMs = getPriceCutoffMs(now);
   return reports.filter((report) => report.reportedAtMs >= cutoffMs && !report.isSuperseded);
 }
@@ -35,7 +35,7 @@ export function selectDonerReports(reports: readonly PriceSample[]): PriceSample
 }
 
 /** Returns the newest owner report of each menu item, or all reports if none is the owner's; oldest first. */
-export function selectEffectiveReports(reports: readonly PriceSample[]): PriceSample[] {
+function selectEffectiveReports(reports: readonly PriceSample[]): PriceSample[] {
   const sortedReports = sortReports(reports);
   const ownerReports = sortedReports.filter((report) => report.source === 'owner');
   if (ownerReports.length === 0) return sortedReports;

@@ -20,7 +20,7 @@ export interface ShopSummary extends Coordinates, Municipality, Amenities {
   isPending: boolean;
 }
 
-export function getShopMeats(shop: Shop): Meat[] {
+function getShopMeats(shop: Shop): Meat[] {
   return MEATS.filter((meat) => shop.meats.includes(meat) || shop.menuMeats.includes(meat));
 }
 

@@ -1,8 +1,6 @@
 import { object, type InferType } from 'yup';
 import { idSchema, nameSchema, type Callable } from '../common';
 
-export const PROFILE_ERROR_CODES = [] as const;
-
 export const updateProfileSchema = object({
   displayName: nameSchema,
   /** An uploaded avatar, the current one, or `null` for none. */

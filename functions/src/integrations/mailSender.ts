@@ -5,7 +5,7 @@ export interface MailMessage {
 }
 
 export interface MailSender {
-  send(message: MailMessage): Promise<void>;
+  sendMail(message: MailMessage): Promise<void>;
 }
 
 export interface SmtpSettings {
@@ -19,7 +19,7 @@ const SMTP_TIMEOUT_MS = 8000;
 
 export function createSmtpMailSender({ url, from, credentials }: SmtpSettings): MailSender {
   return {
-    async send(message) {
+    async sendMail(message) {
       const { createTransport } = await import('nodemailer');
       const { hostname, port, protocol } = new URL(url);
       const transport = createTransport({

@@ -11,12 +11,12 @@ export interface NotificationTask {
 
 export interface NotificationQueue {
   /** Never rejects, because a notification must not fail the action that caused it. Call it after the commit. */
-  enqueue(event: NotificationEvent): Promise<void>;
+  enqueueEvent(event: NotificationEvent): Promise<void>;
 }
 
 export function createNotificationQueue(app: App): NotificationQueue {
   return {
-    async enqueue(event) {
+    async enqueueEvent(event) {
       try {
         await getFunctions(app).taskQueue<NotificationTask>(QUEUE_NAME).enqueue({ event });
       } catch (error) {

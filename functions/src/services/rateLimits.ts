@@ -24,7 +24,7 @@ interface RateLimitCounter {
 
 export interface Quota {
   /** Writes the incremented counter, so it must follow the transaction's last read. */
-  consume(): void;
+  incrementCounter(): void;
 }
 
 export function getRateLimitCollection(db: Firestore): Collection<RateLimitCounter> {
@@ -47,5 +47,5 @@ export async function requireQuota(
   }
 
   const expiresAt = Timestamp.fromMillis(now.getTime() + RETENTION_MS);
-  return { consume: () => transaction.set(reference, { subjectId, periodKey, count: count + 1, expiresAt }) };
+  return { incrementCounter: () => transaction.set(reference, { subjectId, periodKey, count: count + 1, expiresAt }) };
 }

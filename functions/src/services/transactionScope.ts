@@ -21,6 +21,16 @@ export async function runInTransaction<Result>(
     const scope: TransactionScope = { ...context, transaction, pendingEvents: [] };
     return { result: await runAttempt(scope), events: scope.pendingEvents };
   }, TRANSACTION_OPTIONS);
-  await Promise.all(events.map((event) => context.notificationQueue.enqueue(event)));
+  await Promise.all(events.map((event) => context.notificationQueue.enqueueEvent(event)));
   return result;
+}
+
+/** A read-only transaction takes no locks. */
+export function runReadOnly<Result>(
+  context: ServiceContext,
+  readResult: (scope: TransactionScope) => Promise<Result>,
+): Promise<Result> {
+  return context.db.runTransaction((transaction) => readResult({ ...context, transaction, pendingEvents: [] }), {
+    readOnly: true,
+  });
 }

@@ -68,7 +68,7 @@ describe('requestSignInCode', () => {
   });
 
   it('allows an immediate retry after a delivery failure', async () => {
-    jest.spyOn(backend.context.mailSender, 'send').mockRejectedValueOnce(new Error('Connection refused'));
+    jest.spyOn(backend.context.mailSender, 'sendMail').mockRejectedValueOnce(new Error('Connection refused'));
     await expectErrorCode(requestCode(), 'mail-delivery-failed');
 
     expect(await requestCode()).toMatch(/^\d{6}$/);

@@ -1,7 +1,6 @@
 import { UNKNOWN_FACTS } from '@drehpunkt/domain';
-import { createVisitFixture } from '@drehpunkt/domain/test/fixtures';
 import { seedPhoto } from '../media/photoFixtures';
-import { seedDocument, seedShop } from '../support/documents';
+import { seedDocument, seedShop, seedVisit } from '../support/documents';
 import { expectErrorCode } from '../support/testBackend';
 import { createContributionBackend } from './contributionBackend';
 
@@ -25,7 +24,7 @@ beforeEach(async () => {
 function seedContentByBob() {
   const post = { id: 'post-1', shopId: 'shop-1', authorId: 'bob', status: 'active' };
   return Promise.all([
-    seedDocument('visits/visit-1', createVisitFixture({ userId: 'bob' })),
+    seedVisit({ userId: 'bob' }),
     seedDocument('ownerReplies/visit-1', { visitId: 'visit-1', shopId: 'shop-1', ownerId: 'bob', hidden: false }),
     seedDocument('shops/shop-1/offers/post-1', post),
     seedDocument('shops/shop-1/news/post-1', post),
@@ -85,7 +84,7 @@ describe('targets', () => {
   });
 
   it('refuses a hidden review', async () => {
-    await seedDocument('visits/visit-1', createVisitFixture({ hidden: true }));
+    await seedVisit({ hidden: true });
 
     await expectErrorCode(backend.sendRequest({ target: REVIEW_TARGET }), 'not-found');
   });

@@ -1,6 +1,6 @@
-import { createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
+import { NOW } from '@drehpunkt/domain/test/fixtures';
 import { deleteUserRelationships, listUserRelationships } from '../../src/services/friends/userRelationships';
-import { readCollection, readDocument, seedDocument, seedShop } from '../support/documents';
+import { readCollection, readDocument, seedShop, seedVisit } from '../support/documents';
 import { expectErrorCode } from '../support/testBackend';
 import { db } from '../support/testProject';
 import { createFriendBackend, createUserIds, readFriendIds } from './friendBackend';
@@ -23,7 +23,7 @@ function listBlockedUsers() {
 
 beforeEach(async () => {
   backend = await createFriendBackend();
-  await Promise.all([seedShop(), seedDocument('visits/visit-1', createVisitFixture({ userId: 'bob' }))]);
+  await Promise.all([seedShop(), seedVisit({ userId: 'bob' })]);
 });
 
 describe.each([

@@ -22,7 +22,7 @@ function updateAttachment(overrides = {}) {
   };
   return backend.context.db.runTransaction(async (transaction) => {
     const attachment = await preparePhotoAttachment(backend.context, transaction, { ...request, ...overrides });
-    attachment.write();
+    attachment.writeChanges();
     return attachment.photos;
   });
 }

@@ -65,14 +65,23 @@ it('takes a hidden review out of the rating, the price and the served photos', a
   expect(await isPhotoServed('photo-1')).toBe(false);
 });
 
-it('keeps a shop out of the tiles while it is hidden', async () => {
-  expect(await backend.listPublishedShopIds()).toEqual(['shop-1']);
+describe('a hidden shop', () => {
+  it('leaves the tiles', async () => {
+    await backend.runSchedule('publishShopTiles');
 
-  await backend.moderateContent('hide', SHOP);
-  expect(await backend.listPublishedShopIds()).toEqual([]);
+    await backend.moderateContent('hide', SHOP);
 
-  await backend.moderateContent('restore', SHOP);
-  expect(await backend.listPublishedShopIds()).toEqual(['shop-1']);
+    expect(await backend.listPublishedShopIds()).toEqual([]);
+  });
+
+  it('returns to the tiles when restored', async () => {
+    await backend.moderateContent('hide', SHOP);
+    await backend.runSchedule('publishShopTiles');
+
+    await backend.moderateContent('restore', SHOP);
+
+    expect(await backend.listPublishedShopIds()).toEqual(['shop-1']);
+  });
 });
 
 describe('a hidden visit photo', () => {

@@ -1,6 +1,5 @@
 import { LANGUAGES } from '@drehpunkt/domain';
-import { createVisitFixture } from '@drehpunkt/domain/test/fixtures';
-import { seedDocument, seedShop, seedUser } from '../support/documents';
+import { seedDocument, seedShop, seedUser, seedVisit } from '../support/documents';
 import { createTestBackend } from '../support/testBackend';
 import { db } from '../support/testProject';
 import { PRICE_EVENT, runDeliveryTask, seedWatchers } from './deliverySupport';
@@ -55,7 +54,7 @@ beforeEach(() =>
     seedUser({ id: 'alice', friendIds: ['bob'] }),
     seedWatchers(['bob'], { friendIds: ['alice'] }),
     seedDocument('shops/shop-1/offers/offer-1', { title: 'Free ayran', validFrom: '2027-01-09', status: 'active' }),
-    seedDocument('visits/visit-1', createVisitFixture()),
+    seedVisit(),
   ]),
 );
 

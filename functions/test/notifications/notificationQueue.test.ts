@@ -6,7 +6,11 @@ it('logs a failure to enqueue and does not pass it to the caller', async () => {
   const deletedApp = initializeApp({ projectId: 'demo-deleted' }, 'deleted');
   await deleteApp(deletedApp);
 
-  await createNotificationQueue(deletedApp).enqueue({ kind: 'friendRequest', actorId: 'alice', recipientId: 'bob' });
+  await createNotificationQueue(deletedApp).enqueueEvent({
+    kind: 'friendRequest',
+    actorId: 'alice',
+    recipientId: 'bob',
+  });
 
   expect(logger.error).toHaveBeenCalledWith(
     'Failed to enqueue a notification event of kind friendRequest',

@@ -1,14 +1,9 @@
-import { createVisitFixture } from '@drehpunkt/domain/test/fixtures';
-import { readCollection, seedDocument } from '../support/documents';
+import { readCollection, seedDocument, seedVisit } from '../support/documents';
 import { expectErrorCode } from '../support/testBackend';
 import { db } from '../support/testProject';
 import { createOwnerBackend } from './ownerFixtures';
 
 let backend;
-
-function seedVisit(id: string, overrides = {}) {
-  return seedDocument(`visits/${id}`, createVisitFixture({ id, ...overrides }));
-}
 
 function saveReply(visitId = 'visit-1', text = 'Thank you') {
   return backend.callAsOwner('saveReply', { visitId, text });
@@ -52,7 +47,7 @@ describe('replies', () => {
     ["another shop's review", { shopId: 'shop-2' }],
     ['a hidden review', { hidden: true }],
   ])('refuses a reply to %s', async (_title, overrides) => {
-    await seedVisit('visit-2', overrides);
+    await seedVisit({ id: 'visit-2', ...overrides });
 
     await expectErrorCode(saveReply('visit-2'), 'not-found');
   });
@@ -83,7 +78,9 @@ describe('listOwnerReviews', () => {
   });
 
   it('pages through unanswered reviews before answered ones, each newest first', async () => {
-    await Promise.all(Array.from({ length: 23 }, (_, index) => seedVisit(`visit-${index}`, { createdAtMs: index })));
+    await Promise.all(
+      Array.from({ length: 23 }, (_, index) => seedVisit({ id: `visit-${index}`, createdAtMs: index })),
+    );
     await saveReply('visit-22');
     await saveReply('visit-5');
 
@@ -100,10 +97,10 @@ describe('listOwnerReviews', () => {
 
 describe('getOwnerFigures', () => {
   it("counts the shop's visible visits of the last 30 calendar days", async () => {
-    await seedVisit('first-day', { visitedAtMs: Date.parse('2026-12-11T00:00:00+01:00') });
-    await seedVisit('too-old', { visitedAtMs: Date.parse('2026-12-10T23:59:00+01:00') });
-    await seedVisit('hidden', { hidden: true });
-    await seedVisit('other-shop', { shopId: 'shop-2' });
+    await seedVisit({ id: 'first-day', visitedAtMs: Date.parse('2026-12-11T00:00:00+01:00') });
+    await seedVisit({ id: 'too-old', visitedAtMs: Date.parse('2026-12-10T23:59:00+01:00') });
+    await seedVisit({ id: 'hidden', hidden: true });
+    await seedVisit({ id: 'other-shop', shopId: 'shop-2' });
 
     expect(await backend.callAsOwner('getOwnerFigures')).toMatchObject({ recentVisitCount: 1 });
   });
@@ -116,7 +113,7 @@ describe('getOwnerFigures', () => {
   });
 
   it('counts as unanswered only what the review list shows', async () => {
-    await Promise.all(['alice', 'bob', 'owner'].map((userId) => seedVisit(`by-${userId}`, { userId })));
+    await Promise.all(['alice', 'bob', 'owner'].map((userId) => seedVisit({ id: `by-${userId}`, userId })));
     await seedDocument('userBlocks/owner_bob', { blockerId: 'owner', blockedId: 'bob' });
 
     expect((await backend.callAsOwner('listOwnerReviews')).reviews).toMatchObject([{ id: 'by-alice' }]);

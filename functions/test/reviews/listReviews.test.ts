@@ -1,5 +1,4 @@
-import { createVisitFixture } from '@drehpunkt/domain/test/fixtures';
-import { seedDocument, seedShop, seedUser } from '../support/documents';
+import { seedDocument, seedShop, seedUser, seedVisit } from '../support/documents';
 import { createTestBackend, expectErrorCode } from '../support/testBackend';
 
 const REPLY = { visitId: 'visit-1', shopId: 'shop-1', ownerId: 'olga', text: 'Danke!', hidden: false, createdAtMs: 1 };
@@ -10,11 +9,6 @@ function callListReviews(userId = null, overrides = {}) {
 
 async function listReviewIds(userId = null, overrides = {}) {
   return (await callListReviews(userId, overrides)).reviews.map((review) => review.id);
-}
-
-function seedVisit(overrides = {}) {
-  const visit = createVisitFixture(overrides);
-  return seedDocument(`visits/${visit.id}`, visit);
 }
 
 function seedSimultaneousVisits(visitCount) {

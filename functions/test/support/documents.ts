@@ -1,5 +1,5 @@
-import { createEmptyProfile, type Shop, type User } from '@drehpunkt/domain';
-import { createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
+import { createEmptyProfile, type Shop, type User, type Visit } from '@drehpunkt/domain';
+import { createShopFixture, createUserFixture, createVisitFixture } from '@drehpunkt/domain/test/fixtures';
 import { db } from './testProject';
 
 export async function seedDocument(path: string, data: object) {
@@ -20,6 +20,11 @@ export async function seedShop(overrides: Partial<Shop> = {}) {
   const shop = createShopFixture(overrides);
   await seedDocument(`shops/${shop.id}`, shop);
   return shop;
+}
+
+export async function seedVisit(overrides: Partial<Visit> = {}) {
+  const visit = createVisitFixture(overrides);
+  await seedDocument(`visits/${visit.id}`, visit);
 }
 
 export async function readDocument(path: string) {

@@ -7,16 +7,15 @@ import { app } from './testProject';
 export function createTestBackend(overrides: Partial<ServiceContext> = {}) {
   const sentMails = [];
   const sentPushes = [];
-  const registeredTokens = [];
   const enqueuedEvents = [];
   const mediaFiles = new Map();
 
   const context: ServiceContext = {
     ...createServiceContext(app, {
       signInSecret: 'test-secret',
-      mailSender: { send: async (message) => void sentMails.push(message) },
+      mailSender: { sendMail: async (message) => void sentMails.push(message) },
       pushSender: {
-        register: async (token) => void registeredTokens.push(token),
+        register: async () => {},
         send: async (userId, type, payload) => void sentPushes.push({ userId, type, payload }),
       },
       mediaStore: {
@@ -25,7 +24,7 @@ export function createTestBackend(overrides: Partial<ServiceContext> = {}) {
         delete: async (path) => void mediaFiles.delete(path),
       },
     }),
-    notificationQueue: { enqueue: async (event) => void enqueuedEvents.push(event) },
+    notificationQueue: { enqueueEvent: async (event) => void enqueuedEvents.push(event) },
     now: NOW,
     ...overrides,
   };
@@ -36,7 +35,6 @@ export function createTestBackend(overrides: Partial<ServiceContext> = {}) {
     functions,
     sentMails,
     sentPushes,
-    registeredTokens,
     enqueuedEvents,
     mediaFiles,
     /** `userId` is `null` for a guest. */

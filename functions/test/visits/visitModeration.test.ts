@@ -27,7 +27,7 @@ function setOwner(ownerId: string | null) {
 }
 
 function countApproval(userId: string, counter) {
-  return backend.runWithShop(async (scope) => (await prepareApprovalCount(scope, userId, counter)).write());
+  return backend.runWithShop(async (scope) => (await prepareApprovalCount(scope, userId, counter)).writeChanges());
 }
 
 async function readPhotoStatuses() {

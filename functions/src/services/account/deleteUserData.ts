@@ -10,16 +10,17 @@ import { deletePhotos } from '../media/deletePhotos';
 import { getPhotoCollection } from '../media/photoDocuments';
 import { getModerationLogCollection } from '../moderation/moderationLog';
 import { rejectMenuItem, rejectShop } from '../moderation/submissionDecisions';
+import { getDeliveryCollection } from '../notifications/deliverNotification';
 import { getWatchItemCollection } from '../notifications/watchItems';
 import { getClaimCollection } from '../owner/claims';
 import { removeShopOwner } from '../owner/removeShopOwner';
+import { deleteMatches, updateMatches } from '../queryWrites';
 import { getRateLimitCollection } from '../rateLimits';
 import { getAchievementCollection, getUserStatsCollection } from '../stats/statsCollections';
 import { runInTransaction } from '../transactionScope';
 import { deleteUserVisits } from '../visits/deleteUserVisits';
 import { getVisitReceiptCollection } from '../visits/visitDocuments';
 import { listOwnedShopIds } from './ownedShopIds';
-import { deleteMatches, updateMatches } from './queryWrites';
 
 /** Of a random user id. The prefix sorts directly before the id, so a delivery resumes at the same recipient. */
 const CURSOR_PREFIX_LENGTH = 8;
@@ -89,7 +90,7 @@ async function anonymizeModerationLog({ db }: ServiceContext, userId: string): P
 
 /** Deleting a record instead would make a retry of its task notify every recipient again. */
 async function anonymizeNotificationDeliveries({ db }: ServiceContext, userId: string): Promise<void> {
-  const deliveries = db.collection('notificationDeliveries');
+  const deliveries = getDeliveryCollection(db);
   await updateMatches(deliveries.where('cursor', '==', userId), { cursor: userId.slice(0, CURSOR_PREFIX_LENGTH) });
   await updateMatches(deliveries.where('failedUserIds', 'array-contains', userId), {
     failedUserIds: FieldValue.arrayRemove(userId),

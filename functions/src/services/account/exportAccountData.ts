@@ -10,7 +10,7 @@ export async function exportAccountData(context: ServiceContext, user: User): Pr
   const { db, now } = context;
   await db.runTransaction(async (transaction) => {
     const quota = await requireQuota(context, transaction, DAILY_LIMIT, user.id);
-    quota.consume();
+    quota.incrementCounter();
   });
 
   const data = { formatVersion: FORMAT_VERSION, exportedAt: now, ...(await readUserData(context, user)) };

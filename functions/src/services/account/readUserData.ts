@@ -1,7 +1,6 @@
-import { DAY_MS, LIMITS, SECOND_MS, type PriceReport, type User } from '@drehpunkt/domain';
+import { DAY_MS, LIMITS, SECOND_MS, type User } from '@drehpunkt/domain';
 import type { DocumentData, Firestore, Query } from 'firebase-admin/firestore';
 import { queryDeviceTokens } from '../../integrations/deviceTokens';
-import { getCollectionGroup } from '../../integrations/firestore';
 import { queryEmailAccount } from '../auth/authCollections';
 import {
   getNewsCollection,
@@ -19,6 +18,7 @@ import { getPhotoCollection, getPhotoPath } from '../media/photoDocuments';
 import { getModerationLogCollection } from '../moderation/moderationLog';
 import { getWatchItemCollection } from '../notifications/watchItems';
 import { getClaimCollection } from '../owner/claims';
+import { queryUserPriceReports } from '../prices/userPriceReports';
 import { getRateLimitCollection } from '../rateLimits';
 import { getRaterCollection } from '../ratings/shopRating';
 import { getAchievementCollection, getUserStatsCollection } from '../stats/statsCollections';
@@ -88,11 +88,10 @@ async function readStats(db: Firestore, userId: string): Promise<Sections> {
 }
 
 async function readShopActivity(db: Firestore, userId: string): Promise<Sections> {
-  const priceReportQuery = getCollectionGroup<PriceReport>(db, 'priceReports').where('reportedBy', '==', userId);
   const issueReports = await readMatches(getIssueReportCollection(db).where('userId', '==', userId));
   return {
     watchlist: await readWithShopNames(getWatchItemCollection(db, userId)),
-    priceReports: await readWithShopNames(priceReportQuery),
+    priceReports: await readWithShopNames(queryUserPriceReports(db, userId)),
     factVotes: await readWithShopNames(queryUserFactVotes(db, userId)),
     submissions: await readMatches(getSubmissionCollection(db).where('userId', '==', userId)),
     issueReports: issueReports.map((report) =>

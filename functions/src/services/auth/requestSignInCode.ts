@@ -25,7 +25,7 @@ export async function requestSignInCode(
   await storeCode(context, ipAddress, email, code);
 
   try {
-    await context.mailSender.send(createSignInMail(email, code, language));
+    await context.mailSender.sendMail(createSignInMail(email, code, language));
   } catch (error) {
     logger.error('Sign-in mail delivery failed', String(error).replaceAll(email, '<recipient>'));
     // Without the stored code, a retry is not refused by the minimum interval.
@@ -46,8 +46,8 @@ async function storeCode(context: ServiceContext, ipAddress: string, email: stri
     const emailQuota = await requireQuota(context, transaction, EMAIL_LIMIT, hashEmail(email));
     const ipQuota = await requireQuota(context, transaction, IP_LIMIT, computeKeyedHash(signInSecret, ipAddress));
 
-    emailQuota.consume();
-    ipQuota.consume();
+    emailQuota.incrementCounter();
+    ipQuota.incrementCounter();
     transaction.set(reference, {
       codeHash: computeKeyedHash(signInSecret, email, code),
       createdAtMs: now.getTime(),

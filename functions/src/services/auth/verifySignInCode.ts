@@ -51,7 +51,7 @@ function redeemCode(context: ServiceContext, email: string, code: string): Promi
       transaction.update(reference, { isUsed: true });
       return true;
     }
-    failureQuota.consume();
+    failureQuota.incrementCounter();
     transaction.update(reference, { failedAttemptCount: stored.failedAttemptCount + 1 });
     return false;
   });

@@ -32,7 +32,7 @@ export async function reportIssue(context: ServiceContext, author: Author, reque
     const shop = await readTargetShop(scope, request.target);
     const correction = shop && (await resolveCorrection(scope, shop, request));
 
-    quota.consume();
+    quota.incrementCounter();
     transaction.create(reference, {
       ...request,
       ...createPendingFields(request.id, author, now),

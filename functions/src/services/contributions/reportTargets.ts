@@ -1,5 +1,4 @@
-import { AppError, type MenuItem, type ReportTarget, type Shop } from '@drehpunkt/domain';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { MenuItem, ReportTarget, Shop } from '@drehpunkt/domain';
 import {
   getMenuItemCollection,
   getNewsCollection,
@@ -9,6 +8,7 @@ import {
   getUserCollection,
   getVisitCollection,
 } from '../collections';
+import { requireDocument } from '../documentReads';
 import { getPhotoCollection, type StoredPhoto } from '../media/photoDocuments';
 import { readActiveShop } from '../shops/shopDocuments';
 import type { TransactionScope } from '../transactionScope';
@@ -20,11 +20,11 @@ export async function readTargetShop(scope: TransactionScope, target: ReportTarg
   if (shopId === null) return null;
   if ('shopId' in target) return readActiveShop(db, transaction, shopId);
   // Friends still see a visit to a hidden shop, so it can be reported.
-  return requireDocument(scope, getShopCollection(db).doc(shopId));
+  return requireDocument(scope, getShopCollection(db), shopId);
 }
 
 export function readActiveMenuItem(scope: TransactionScope, shopId: string, menuItemId: string): Promise<MenuItem> {
-  return requireDocument(scope, getMenuItemCollection(scope.db, shopId).doc(menuItemId), isActive);
+  return requireDocument(scope, getMenuItemCollection(scope.db, shopId), menuItemId, isActive);
 }
 
 async function readTargetShopId(scope: TransactionScope, target: ReportTarget): Promise<string | null> {
@@ -35,34 +35,22 @@ async function readTargetShopId(scope: TransactionScope, target: ReportTarget): 
     case 'price':
       return (await readActiveMenuItem(scope, target.shopId, target.menuItemId)).shopId;
     case 'offer':
-      return (await requireDocument(scope, getOfferCollection(db, target.shopId).doc(target.offerId), isActive)).shopId;
+      return (await requireDocument(scope, getOfferCollection(db, target.shopId), target.offerId, isActive)).shopId;
     case 'newsPost':
-      return (await requireDocument(scope, getNewsCollection(db, target.shopId).doc(target.newsPostId), isActive))
-        .shopId;
+      return (await requireDocument(scope, getNewsCollection(db, target.shopId), target.newsPostId, isActive)).shopId;
     case 'review':
-      return (await requireDocument(scope, getVisitCollection(db).doc(target.visitId), isNotHidden)).shopId;
+      return (await requireDocument(scope, getVisitCollection(db), target.visitId, isNotHidden)).shopId;
     case 'reply':
-      return (await requireDocument(scope, getOwnerReplyCollection(db).doc(target.visitId), isNotHidden)).shopId;
+      return (await requireDocument(scope, getOwnerReplyCollection(db), target.visitId, isNotHidden)).shopId;
     case 'photo': {
-      const photo = await requireDocument(scope, getPhotoCollection(db).doc(target.photoId), isPublicPhoto);
+      const photo = await requireDocument(scope, getPhotoCollection(db), target.photoId, isPublicPhoto);
       if (photo.purpose !== 'visit' || photo.parentId === null) return null;
       return readTargetShopId(scope, { kind: 'review', visitId: photo.parentId });
     }
     case 'user':
-      await requireDocument(scope, getUserCollection(db).doc(target.userId));
+      await requireDocument(scope, getUserCollection(db), target.userId);
       return null;
   }
-}
-
-/** A missing and an invisible document get the same error. */
-async function requireDocument<Model>(
-  { transaction }: TransactionScope,
-  reference: DocumentReference<Model>,
-  isVisible: (document: Model) => boolean = () => true,
-): Promise<Model> {
-  const document = (await transaction.get(reference)).data();
-  if (!document || !isVisible(document)) throw new AppError('not-found', `No visible document at ${reference.path}`);
-  return document;
 }
 
 function isActive({ status }: { status: string }): boolean {

@@ -33,7 +33,7 @@ export function submitMenuItem(context: ServiceContext, author: Author, request:
     rejectDuplicateName(name, [...state.menuItems, ...pendingItems.docs.map((snapshot) => snapshot.data())]);
     rejectOutlierReport(state, { id, menuItemId: id, priceCents }, now);
 
-    quota.consume();
+    quota.incrementCounter();
     const menuItem: MenuItem = { id, shopId, name, category, meat, status: 'pending', price: null };
     transaction.create(menuItemCollection.doc(id), menuItem);
     transaction.create(reference, {

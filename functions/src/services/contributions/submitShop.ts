@@ -32,7 +32,7 @@ export function storePendingShop(context: ServiceContext, author: Author, propos
     if (isRepeatedRequest((await transaction.get(reference)).data(), author)) return;
     const quota = await requireQuota(context, transaction, DAILY_LIMIT, author.id);
 
-    quota.consume();
+    quota.incrementCounter();
     transaction.create(getShopCollection(db).doc(id), shop);
     transaction.create(getOpeningHoursCollection(db).doc(id), { intervals, closureDays: [] });
     markShopChanged(db, transaction, id);

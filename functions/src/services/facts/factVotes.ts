@@ -36,7 +36,7 @@ export function submitFactVote(context: ServiceContext, user: User, request: Sub
     const answers = { ...earlierVote?.answers, ...request.answers };
     const vote = { userId: user.id, shopId: shop.id, answers, updatedAtMs: scope.now.getTime() };
 
-    quota.consume();
+    quota.incrementCounter();
     scope.transaction.set(getFactVoteCollection(scope.db, shop.id).doc(user.id), vote);
     writeFacts(scope, shop, [...votes.filter(({ userId }) => userId !== user.id), vote], votes);
   });

@@ -51,6 +51,6 @@ export function reportPrice(context: ServiceContext, user: User, request: Report
     rejectOutlierReport(state, report, scope.now);
 
     await applyPriceUpdate(scope, state, { actorId: user.id, addedReports: [report], addedMenuItem: menuItem });
-    quota.consume();
+    quota.incrementCounter();
   });
 }

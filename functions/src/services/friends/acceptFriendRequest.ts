@@ -1,11 +1,12 @@
 import { AppError, getOtherUserId, type FriendRequest, type OtherUserRequest, type User } from '@drehpunkt/domain';
 import { FieldValue } from 'firebase-admin/firestore';
+import { readCaller, readUser } from '../auth/userDocuments';
 import { getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { runInTransaction, type TransactionScope } from '../transactionScope';
 import { getBlockReference, readBlock } from './blockDocuments';
 import { requireFriendCapacity } from './friendLimit';
-import { getFriendshipCollection, readCaller, readFriendship, readUser } from './friendshipDocuments';
+import { getFriendshipCollection, readFriendship } from './friendshipDocuments';
 
 /** Idempotent. */
 export async function acceptFriendRequest(

@@ -9,12 +9,13 @@ import {
   type UnblockUserRequest,
   type User,
 } from '@drehpunkt/domain';
+import { readCaller, readUser } from '../auth/userDocuments';
 import { getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { runInTransaction, type TransactionScope } from '../transactionScope';
 import { readVisit } from '../visits/visitDocuments';
 import { getBlockReference, queryBlocks, readBlock, type UserBlock } from './blockDocuments';
-import { deleteFriendship, readCaller, readFriendship, readUser } from './friendshipDocuments';
+import { deleteFriendship, readFriendship } from './friendshipDocuments';
 
 /**
  * Blocks a friend or the sender of a request, who have both offered the caller their visits. For any other user,

@@ -1,6 +1,7 @@
-import { AppError, createFriendshipId, getOtherUserId, type Friendship, type User } from '@drehpunkt/domain';
+import { createFriendshipId, getOtherUserId, type Friendship } from '@drehpunkt/domain';
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 import { getCollection, type Collection } from '../../integrations/firestore';
+import { readUser } from '../auth/userDocuments';
 import { getUserCollection } from '../collections';
 import type { TransactionScope } from '../transactionScope';
 
@@ -20,17 +21,6 @@ export async function readFriendship(
 ): Promise<Friendship | undefined> {
   const reference = getFriendshipCollection(db).doc(createFriendshipId(firstUserId, secondUserId));
   return (await transaction.get(reference)).data();
-}
-
-export async function readUser({ db, transaction }: TransactionScope, userId: string): Promise<User | undefined> {
-  return (await transaction.get(getUserCollection(db).doc(userId))).data();
-}
-
-/** Reads the caller inside the transaction, which orders it with their account deletion and other `friendIds` writes. */
-export async function readCaller(scope: TransactionScope, callerId: string): Promise<User> {
-  const caller = await readUser(scope, callerId);
-  if (!caller) throw new AppError('unauthenticated', `No user has userId ${callerId}`);
-  return caller;
 }
 
 /** Reads, then writes. Either user's account may already be deleted. */

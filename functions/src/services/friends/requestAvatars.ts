@@ -3,7 +3,7 @@ import { queryFriendships } from './friendshipDocuments';
 
 interface RequestAvatarUpdate {
   /** Must follow the transaction's last read. */
-  write(avatarPhotoId: string | null): void;
+  writeAvatar(avatarPhotoId: string | null): void;
 }
 
 /** Reads the pending requests of `userId`, each of which holds a copy of their avatar's id. */
@@ -14,7 +14,7 @@ export async function prepareRequestAvatarUpdate(
 ): Promise<RequestAvatarUpdate> {
   const { docs } = await transaction.get(queryFriendships(db, userId).where('status', '==', 'pending'));
   return {
-    write(avatarPhotoId) {
+    writeAvatar(avatarPhotoId) {
       for (const snapshot of docs) {
         const role = snapshot.data().requesterId === userId ? 'requester' : 'addressee';
         transaction.update(snapshot.ref, `${role}.avatarPhotoId`, avatarPhotoId);

@@ -1,11 +1,12 @@
 import { AppError, createFriendRequest, LIMITS, type SendFriendRequestRequest, type User } from '@drehpunkt/domain';
 import { getHandleReference } from '../auth/authCollections';
+import { readCaller, readUser } from '../auth/userDocuments';
 import type { ServiceContext } from '../context';
 import { requireQuota, type RateLimit } from '../rateLimits';
 import { runInTransaction, type TransactionScope } from '../transactionScope';
 import { readBlock } from './blockDocuments';
 import { requireFriendCapacity } from './friendLimit';
-import { getFriendshipCollection, readCaller, readFriendship, readUser } from './friendshipDocuments';
+import { getFriendshipCollection, readFriendship } from './friendshipDocuments';
 
 /** Bounds the notifications that repeated sending and cancelling can cause. */
 const DAILY_LIMIT: RateLimit = {
@@ -30,7 +31,7 @@ export function sendFriendRequest(
     const quota = await requireQuota(scope, scope.transaction, DAILY_LIMIT, requester.id);
 
     const request = createFriendRequest(requester, addressee, scope.now);
-    quota.consume();
+    quota.incrementCounter();
     scope.transaction.create(getFriendshipCollection(scope.db).doc(request.id), request);
     scope.pendingEvents.push({ kind: 'friendRequest', actorId: requester.id, recipientId: addressee.id });
   });

@@ -1,6 +1,7 @@
 import { getOtherUserId, type BlockedUser, type Friendship, type User } from '@drehpunkt/domain';
 import { getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
+import { deleteMatches } from '../queryWrites';
 import { runInTransaction } from '../transactionScope';
 import { getBlockCollection } from './blockDocuments';
 import { listBlockedUsers } from './blocks';
@@ -51,7 +52,6 @@ export async function deleteUserRelationships(context: ServiceContext, userId: s
   }
 
   for (const field of ['blockerId', 'blockedId']) {
-    const blocks = await getBlockCollection(context.db).where(field, '==', userId).get();
-    await Promise.all(blocks.docs.map((snapshot) => snapshot.ref.delete()));
+    await deleteMatches(getBlockCollection(context.db).where(field, '==', userId));
   }
 }

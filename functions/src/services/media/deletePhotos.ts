@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from '@drehpunkt/domain';
+import { PHOTO_SIZES, splitIntoChunks } from '@drehpunkt/domain';
 import type { ServiceContext } from '../context';
 import { getPhotoCollection, getPhotoPath } from './photoDocuments';
 
@@ -12,8 +12,8 @@ async function deletePhoto({ db, mediaStore }: ServiceContext, photoId: string):
 
 /** Deletes the documents and their files. An unknown id is ignored. */
 export async function deletePhotos(context: ServiceContext, photoIds: string[]): Promise<void> {
-  for (let start = 0; start < photoIds.length; start += BATCH_SIZE) {
-    await Promise.all(photoIds.slice(start, start + BATCH_SIZE).map((photoId) => deletePhoto(context, photoId)));
+  for (const chunk of splitIntoChunks(photoIds, BATCH_SIZE)) {
+    await Promise.all(chunk.map((photoId) => deletePhoto(context, photoId)));
   }
 }
 

@@ -21,7 +21,7 @@ export interface PhotoAttachment {
   /** In the order of `photoIds`. */
   photos: PhotoReference[];
   /** Writes the photo documents, so it must follow the transaction's last read. */
-  write(): void;
+  writeChanges(): void;
 }
 
 function isAttachable(photo: StoredPhoto, request: AttachmentRequest, now: Date): boolean {
@@ -48,7 +48,7 @@ export async function preparePhotoAttachment(
     throw new AppError('photo-not-found', `photoId ${photoId} is not an available ${request.purpose} photo`);
   });
 
-  function write(): void {
+  function writeChanges(): void {
     for (const { id } of storedPhotos) {
       const fields: Partial<StoredPhoto> = photoIds.includes(id)
         ? { status: isHidden ? 'hidden' : 'attached', parentId, expiresAtMs: null }
@@ -57,5 +57,5 @@ export async function preparePhotoAttachment(
     }
   }
 
-  return { photos, write };
+  return { photos, writeChanges };
 }

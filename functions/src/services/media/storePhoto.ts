@@ -50,7 +50,7 @@ export async function storePhoto(
   const photo = await db.runTransaction(async (transaction) => {
     const existingPhoto = (await transaction.get(reference)).data();
     if (existingPhoto) return existingPhoto;
-    if (rateLimit) (await requireQuota(context, transaction, rateLimit, userId)).consume();
+    if (rateLimit) (await requireQuota(context, transaction, rateLimit, userId)).incrementCounter();
     transaction.create(reference, newPhoto);
     return newPhoto;
   });

@@ -15,12 +15,12 @@ import {
 import { getOpeningHoursCollection, getPriceReportCollection, getShopCollection } from '../collections';
 import { readActiveMenuItem } from '../contributions/reportTargets';
 import { requireMunicipality } from '../contributions/requireMunicipality';
+import { readDocument, requireDocument } from '../documentReads';
 import { readPriceState } from '../prices/priceState';
 import { applyPriceUpdate } from '../prices/priceUpdate';
 import { getMonthStartMs } from '../prices/recentReports';
 import { updateShop } from '../shops/shopDocuments';
 import type { TransactionScope } from '../transactionScope';
-import { readDocument, requireDocument } from './documentReads';
 import { applyContentAction } from './moderateContent';
 import { readContent } from './readContent';
 import { createContributedReport } from './submissionDecisions';

@@ -8,9 +8,10 @@ import {
   type User,
 } from '@drehpunkt/domain';
 import * as logger from 'firebase-functions/logger';
-import { getUserCollection } from '../collections';
+import { readUser } from '../auth/userDocuments';
 import type { ServiceContext } from '../context';
 import { getIssueReportCollection, getSubmissionCollection } from '../contributions/contributionDocuments';
+import { requireDocument } from '../documentReads';
 import { deletePhotos } from '../media/deletePhotos';
 import { preparePhotoAttachment } from '../media/photoAttachment';
 import { getClaimCollection } from '../owner/claims';
@@ -18,7 +19,6 @@ import { readOwnerChangeFields } from '../ratings/shopRating';
 import { readActiveShop, updateShop } from '../shops/shopDocuments';
 import { runInTransaction, type TransactionScope } from '../transactionScope';
 import { approveReport } from './approveReport';
-import { readDocument, requireDocument } from './documentReads';
 import { writeLogEntry } from './moderationLog';
 import { approveMenuItem, approveShop, rejectMenuItem, rejectShop } from './submissionDecisions';
 
@@ -34,7 +34,7 @@ export async function decideQueueItem(
     const { db, transaction } = scope;
     const item = await readQueueItem(scope, request);
     if (item.status !== 'pending') throw new AppError('already-decided', `id ${id} has status ${item.status}`);
-    const author = await readDocument(scope, getUserCollection(db), item.userId);
+    const author = await readUser(scope, item.userId);
     if (!author && action === 'approve') throw new AppError('not-found', `The author of id ${id} is deleted`);
 
     await applyDecision(scope, moderator, item, request);
@@ -99,6 +99,6 @@ async function decideClaim(scope: TransactionScope, moderator: User, claim: Clai
     const shop = await readActiveShop(db, transaction, claim.shopId);
     updateShop(db, transaction, shop.id, await readOwnerChangeFields(scope, shop, claim.userId));
   }
-  proofDetachment.write();
+  proofDetachment.writeChanges();
   transaction.update(getClaimCollection(db).doc(claim.id), { proofPhotoId: null });
 }

@@ -5,13 +5,15 @@ import {
   type ModerationLogItem,
   type ModerationPage,
 } from '@drehpunkt/domain';
-import { getShopCollection, getUserCollection } from '../collections';
+import { readUser } from '../auth/userDocuments';
+import { getShopCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { getSubmissionCollection } from '../contributions/contributionDocuments';
-import type { TransactionScope } from '../transactionScope';
-import { readDocument, readPage, runReadOnly } from './documentReads';
+import { readDocument } from '../documentReads';
+import { runReadOnly, type TransactionScope } from '../transactionScope';
 import { getModerationLogCollection } from './moderationLog';
 import { readContent } from './readContent';
+import { readPage } from './readPage';
 
 export function listModerationLog(
   context: ServiceContext,
@@ -27,8 +29,8 @@ async function readLogItem(scope: TransactionScope, entry: ModerationLogEntry): 
   const undoRequest = getUndoRequest(entry);
   const [shopName, user, moderator, content] = await Promise.all([
     readShopName(scope, entry.shopId),
-    readDocument(scope, getUserCollection(scope.db), entry.userId),
-    readDocument(scope, getUserCollection(scope.db), entry.moderatorId),
+    readUser(scope, entry.userId),
+    readUser(scope, entry.moderatorId),
     undoRequest && readContent(scope, undoRequest.target),
   ]);
   return { ...entry, shopName, userHandle: user?.handle ?? null, moderatorHandle: moderator?.handle ?? null, content };

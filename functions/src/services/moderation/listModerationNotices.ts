@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DAY_MS, type ModerationLogEntry, type ModerationNotice, type User } from '@drehpunkt/domain';
 import type { ServiceContext } from '../context';
-import type { TransactionScope } from '../transactionScope';
-import { runReadOnly } from './documentReads';
+import { runReadOnly, type TransactionScope } from '../transactionScope';
 import { readShopName } from './listModerationLog';
 import { getModerationLogCollection } from './moderationLog';
 

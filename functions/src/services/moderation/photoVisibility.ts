@@ -1,10 +1,10 @@
 import { AppError, DAY_MS, HIDDEN_PHOTO_RETENTION_DAYS } from '@drehpunkt/domain';
 import { getProfileCollection, getUserCollection } from '../collections';
+import { requireDocument } from '../documentReads';
 import { prepareRequestAvatarUpdate } from '../friends/requestAvatars';
 import { createPhotoReference, getPhotoCollection, type StoredPhoto } from '../media/photoDocuments';
 import type { TransactionScope } from '../transactionScope';
 import { removeVisitPhoto, restoreVisitPhoto } from '../visits/visitModeration';
-import { requireDocument } from './documentReads';
 
 /**
  * A hidden photo leaves its visit or profile, so that no edit can publish it again. It expires, because deleting the
@@ -38,7 +38,7 @@ async function setAvatarHidden(scope: TransactionScope, photo: StoredPhoto, isHi
   }
 
   const fields = { avatarPhotoId: isHidden ? null : photo.id };
-  requestAvatars.write(fields.avatarPhotoId);
+  requestAvatars.writeAvatar(fields.avatarPhotoId);
   transaction.update(getUserCollection(db).doc(user.id), fields);
   transaction.update(getProfileCollection(db).doc(user.id), fields);
 }

@@ -1,17 +1,12 @@
 import type { ModeratedContent, NewsPost, PhotoReference, ReportTarget } from '@drehpunkt/domain';
-import {
-  getNewsCollection,
-  getOfferCollection,
-  getOwnerReplyCollection,
-  getShopCollection,
-  getUserCollection,
-} from '../collections';
+import { readUser } from '../auth/userDocuments';
+import { getNewsCollection, getOfferCollection, getOwnerReplyCollection, getShopCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { getSubmissionCollection } from '../contributions/contributionDocuments';
+import { readDocument } from '../documentReads';
 import { getPhotoCollection, getPhotoPath } from '../media/photoDocuments';
-import type { TransactionScope } from '../transactionScope';
+import { runReadOnly, type TransactionScope } from '../transactionScope';
 import { readVisit } from '../visits/visitDocuments';
-import { readDocument, runReadOnly } from './documentReads';
 
 interface ContentFields extends Partial<Omit<ModeratedContent, 'author' | 'photos'>> {
   authorId: string | undefined;
@@ -30,7 +25,7 @@ export async function readContent(scope: TransactionScope, target: ReportTarget)
   if (!contentFields) return null;
 
   const { authorId, photos = [], ...fields } = contentFields;
-  const author = await readDocument(scope, getUserCollection(scope.db), authorId);
+  const author = await readUser(scope, authorId);
   const signedPhotos = await Promise.all(
     photos.map(async ({ id, width, height }) => {
       return { id, width, height, url: await scope.mediaStore.getUrl(getPhotoPath(id, 'full')) };
@@ -66,7 +61,7 @@ async function readContentFields(scope: TransactionScope, target: ReportTarget):
       return post && selectPostFields(post);
     }
     case 'user': {
-      const user = await readDocument(scope, getUserCollection(db), target.userId);
+      const user = await readUser(scope, target.userId);
       const avatar = await readDocument(scope, getPhotoCollection(db), user?.avatarPhotoId);
       return user && { authorId: user.id, title: user.displayName, photos: avatar && [avatar] };
     }

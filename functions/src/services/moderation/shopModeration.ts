@@ -9,14 +9,16 @@ import {
   type User,
   type VoidPriceReportRequest,
 } from '@drehpunkt/domain';
+import { readUser } from '../auth/userDocuments';
 import { getMenuItemCollection, getPriceReportCollection, getShopCollection, getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
+import { readDocument, requireDocument } from '../documentReads';
 import { removeShopOwner } from '../owner/removeShopOwner';
-import { runInTransaction, type TransactionScope } from '../transactionScope';
+import { runInTransaction, runReadOnly, type TransactionScope } from '../transactionScope';
 import { createDish } from '../visits/visitFields';
 import { voidPriceReport } from '../visits/visitModeration';
-import { readDocument, readPage, requireDocument, runReadOnly } from './documentReads';
 import { writeLogEntry } from './moderationLog';
+import { readPage } from './readPage';
 
 export async function revokeOwnership(
   context: ServiceContext,
@@ -40,7 +42,7 @@ export function voidShopPriceReport(
     const shop = await requireDocument(scope, getShopCollection(scope.db), shopId);
     const report = await readDocument(scope, getPriceReportCollection(scope.db, shopId), reportId);
     if (!report) throw new AppError('already-decided', `shopId ${shopId} no longer has reportId ${reportId}`);
-    const author = await readDocument(scope, getUserCollection(scope.db), report.reportedBy);
+    const author = await readUser(scope, report.reportedBy);
 
     await voidPriceReport(scope, shop, reportId);
     const subject = { kind: 'price', id: reportId } as const;
@@ -62,7 +64,7 @@ async function readPriceReportItem(scope: TransactionScope, report: PriceReport)
   const { id, shopId, menuItemId, priceCents, source, reportedBy } = report;
   const [menuItem, author] = await Promise.all([
     requireDocument(scope, getMenuItemCollection(scope.db, shopId), menuItemId),
-    readDocument(scope, getUserCollection(scope.db), reportedBy),
+    readUser(scope, reportedBy),
   ]);
   const reportDate = getBerlinDate(new Date(report.reportedAtMs));
   return { id, priceCents, source, dish: createDish(menuItem), reportDate, authorHandle: author?.handle ?? null };

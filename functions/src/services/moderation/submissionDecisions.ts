@@ -10,18 +10,18 @@ import {
   type ShopSubmission,
 } from '@drehpunkt/domain';
 import { getMenuItemCollection, getOpeningHoursCollection, getShopCollection } from '../collections';
+import { requireDocument } from '../documentReads';
 import { readPriceState } from '../prices/priceState';
 import { applyPriceUpdate } from '../prices/priceUpdate';
 import { markShopChanged } from '../shops/shopChanges';
 import { readActiveShop, updateShop } from '../shops/shopDocuments';
 import { prepareApprovalCount } from '../stats/statsUpdate';
 import type { TransactionScope } from '../transactionScope';
-import { requireDocument } from './documentReads';
 
 export async function approveShop(scope: TransactionScope, { shopId, userId }: ShopSubmission): Promise<void> {
   const approvalCount = await prepareApprovalCount(scope, userId, 'approvedShopCount');
   updateShop(scope.db, scope.transaction, shopId, { status: 'active', createdBy: null });
-  approvalCount.write();
+  approvalCount.writeChanges();
 }
 
 export function rejectShop({ db, transaction }: TransactionScope, { shopId }: ShopSubmission): void {
@@ -47,7 +47,7 @@ export async function approveMenuItem(scope: TransactionScope, submission: MenuI
     addedMenuItem: menuItem,
     addedReports: [createContributedReport(submission, menuItem, priceCents)],
   });
-  approvalCount.write();
+  approvalCount.writeChanges();
 }
 
 export function rejectMenuItem({ db, transaction }: TransactionScope, { id, shopId }: MenuItemSubmission): void {

@@ -1,7 +1,7 @@
 import { DAY_MS, isNotificationEnabled, type NotificationEvent } from '@drehpunkt/domain';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { getCollection } from '../../integrations/firestore';
+import { getCollection, type Collection } from '../../integrations/firestore';
 import { getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { resolveNotification, type Audience, type Notification } from './resolveNotification';
@@ -19,6 +19,10 @@ interface DeliveryProgress {
   expiresAt: Timestamp;
 }
 
+export function getDeliveryCollection(db: Firestore): Collection<DeliveryProgress> {
+  return getCollection(db, 'notificationDeliveries');
+}
+
 /**
  * Rejects if any recipient failed, so that the task queue retries for those recipients.
  * Progress is saved before each page is sent: a crash can lose that page, but never repeats it.
@@ -32,7 +36,7 @@ export async function deliverNotification(
   const notification = await resolveNotification(context, event);
   if (!notification) return;
 
-  const progressReference = getCollection<DeliveryProgress>(db, 'notificationDeliveries').doc(taskId);
+  const progressReference = getDeliveryCollection(db).doc(taskId);
   const progress = (await progressReference.get()).data();
   const expiresAt = Timestamp.fromMillis(now.getTime() + DAY_MS);
   const retryUserIds = progress?.failedUserIds ?? [];

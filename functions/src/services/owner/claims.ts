@@ -1,8 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { AppError, LIMITS, type Claim, type ClaimShopRequest, type Shop, type User } from '@drehpunkt/domain';
+import {
+  AppError,
+  createShopReference,
+  LIMITS,
+  type Claim,
+  type ClaimShopRequest,
+  type Shop,
+  type User,
+} from '@drehpunkt/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection, type Collection } from '../../integrations/firestore';
 import type { ServiceContext } from '../context';
+import { createPendingFields } from '../contributions/contributionDocuments';
 import { preparePhotoAttachment } from '../media/photoAttachment';
 import { requireQuota, type RateLimit } from '../rateLimits';
 import { readActiveShop } from '../shops/shopDocuments';
@@ -29,19 +38,13 @@ export function claimShop(context: ServiceContext, user: User, request: ClaimSho
       previousPhotoIds: [],
     });
 
-    quota.consume();
-    proof.write();
+    quota.incrementCounter();
+    proof.writeChanges();
     transaction.create(getClaimCollection(db).doc(id), {
       ...request,
-      id,
-      shopName: shop.name,
+      ...createPendingFields(id, user, now),
+      ...createShopReference(shop),
       street: shop.street,
-      city: shop.city,
-      userId: user.id,
-      handle: user.handle,
-      status: 'pending',
-      reason: null,
-      createdAtMs: now.getTime(),
     });
   });
 }

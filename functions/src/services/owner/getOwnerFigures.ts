@@ -9,6 +9,7 @@ import {
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getVisitCollection } from '../collections';
 import type { ServiceContext } from '../context';
+import { queryBlocks } from '../friends/blockDocuments';
 import { queryShopWatchItems } from '../notifications/watchItems';
 import { requireOwnership } from './ownedShop';
 
@@ -40,8 +41,8 @@ async function countDocuments(query: Query): Promise<number> {
 
 /** Leaves out what the review list omits: the owner's own visits and those of users whom the owner has blocked. */
 async function countListedVisits(db: Firestore, visits: Query, ownerId: string): Promise<number> {
-  const blocks = await db.collection('userBlocks').where('blockerId', '==', ownerId).get();
-  const omittedUserIds: string[] = [ownerId, ...blocks.docs.map((block) => block.get('blockedId'))];
+  const blocks = await queryBlocks(db, ownerId).get();
+  const omittedUserIds = [ownerId, ...blocks.docs.map((block) => block.data().blockedId)];
   const [totalCount, omittedCounts] = await Promise.all([
     countDocuments(visits),
     Promise.all(omittedUserIds.map((userId) => countDocuments(visits.where('userId', '==', userId)))),

@@ -82,7 +82,7 @@ function updateMenu(
     const quota = await requireQuota(scope, scope.transaction, MENU_LIMIT, shopId);
     const state = await readPriceState(scope, shop);
     await applyPriceUpdate(scope, state, { ...createUpdate(state), actorId: user.id });
-    quota.consume();
+    quota.incrementCounter();
   });
 }
 

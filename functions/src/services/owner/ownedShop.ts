@@ -1,7 +1,7 @@
 import { AppError, type Shop, type User } from '@drehpunkt/domain';
 import type { ServiceContext } from '../context';
 import { readActiveShop } from '../shops/shopDocuments';
-import { runInTransaction, type TransactionScope } from '../transactionScope';
+import { runInTransaction, runReadOnly, type TransactionScope } from '../transactionScope';
 
 function requireOwner(shop: Shop, user: User): Shop {
   if (shop.ownerId === user.id) return shop;
@@ -22,7 +22,7 @@ export function runAsOwner(
 }
 
 /** For services that only read. It takes no lock on the shop. */
-export async function requireOwnership({ db }: ServiceContext, user: User, shopId: string): Promise<void> {
-  const shop = await db.runTransaction((transaction) => readActiveShop(db, transaction, shopId), { readOnly: true });
+export async function requireOwnership(context: ServiceContext, user: User, shopId: string): Promise<void> {
+  const shop = await runReadOnly(context, ({ db, transaction }) => readActiveShop(db, transaction, shopId));
   requireOwner(shop, user);
 }

@@ -33,7 +33,7 @@ export function createOffer(context: ServiceContext, user: User, request: Create
     const quota = await requireQuota(scope, scope.transaction, OFFER_LIMIT, shopId);
     const offer = { ...content, id: postId, ...(await createPostFields(scope, user, collection)) };
 
-    quota.consume();
+    quota.incrementCounter();
     scope.transaction.create(collection.doc(postId), offer);
     scope.pendingEvents.push({ kind: 'newOffer', actorId: user.id, shopId, offerId: postId });
   });
@@ -50,7 +50,7 @@ export function createNewsPost(context: ServiceContext, user: User, request: Cre
     const quota = await requireQuota(scope, scope.transaction, NEWS_LIMIT, shop.id);
     const post = { ...content, id: postId, ...(await createPostFields(scope, user, collection)) };
 
-    quota.consume();
+    quota.incrementCounter();
     scope.transaction.create(collection.doc(postId), post);
   });
 }

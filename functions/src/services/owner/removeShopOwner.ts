@@ -31,7 +31,7 @@ export async function removeShopOwner(
       await clearOwner(scope, shop);
       writeWithRemoval?.(scope);
     }
-    deletion.write();
+    deletion.writeChanges();
     return deletion.isLastPage ? 'removed' : 'incomplete';
   });
 
@@ -43,7 +43,7 @@ export async function removeShopOwner(
 async function prepareContentDeletion(
   scope: TransactionScope,
   shopId: string,
-): Promise<{ isLastPage: boolean; write(): void }> {
+): Promise<{ isLastPage: boolean; writeChanges(): void }> {
   const { db, transaction } = scope;
   const [offers, news, replies] = await Promise.all([
     transaction.get(getOfferCollection(db, shopId).limit(PAGE_SIZE)),
@@ -53,7 +53,7 @@ async function prepareContentDeletion(
 
   return {
     isLastPage: [offers, news, replies].every(({ size }) => size < PAGE_SIZE),
-    write() {
+    writeChanges() {
       for (const { ref } of [...offers.docs, ...news.docs]) transaction.delete(ref);
       for (const { id } of replies.docs) writeReplyDeletion(scope, id);
     },

@@ -1,4 +1,4 @@
-import { getBerlinDate } from '@drehpunkt/domain';
+import { getBerlinDate, splitIntoChunks } from '@drehpunkt/domain';
 import { getShopCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { runInTransaction } from '../transactionScope';
@@ -13,8 +13,7 @@ export async function expireShopPrices(context: ServiceContext): Promise<void> {
   const shopIds = (await query.select().get()).docs.map(({ id }) => id);
 
   const errors: unknown[] = [];
-  for (let index = 0; index < shopIds.length; index += CONCURRENT_SHOP_COUNT) {
-    const chunk = shopIds.slice(index, index + CONCURRENT_SHOP_COUNT);
+  for (const chunk of splitIntoChunks(shopIds, CONCURRENT_SHOP_COUNT)) {
     await Promise.all(chunk.map((shopId) => recomputePrices(context, shopId).catch((error) => errors.push(error))));
   }
   if (errors.length > 0) {

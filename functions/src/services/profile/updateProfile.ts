@@ -1,7 +1,7 @@
 import type { UpdateProfileRequest, User } from '@drehpunkt/domain';
+import { readCaller } from '../auth/userDocuments';
 import { getProfileCollection, getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
-import { readCaller } from '../friends/friendshipDocuments';
 import { prepareRequestAvatarUpdate } from '../friends/requestAvatars';
 import { preparePhotoAttachment } from '../media/photoAttachment';
 import { runInTransaction } from '../transactionScope';
@@ -22,8 +22,8 @@ export function updateProfile(context: ServiceContext, caller: User, request: Up
     });
     const requestAvatars = await prepareRequestAvatarUpdate(db, transaction, user.id);
 
-    attachment.write();
-    requestAvatars.write(request.avatarPhotoId);
+    attachment.writeChanges();
+    requestAvatars.writeAvatar(request.avatarPhotoId);
     transaction.update(getUserCollection(db).doc(user.id), request);
     transaction.update(getProfileCollection(db).doc(user.id), request);
   });

@@ -21,7 +21,7 @@ interface RatingUpdate {
   /** For `updateShop`; empty if the rating does not change. */
   shopFields: Partial<ShopRating>;
   /** Writes the rater, so it must follow the transaction's last read. */
-  write(): void;
+  writeChanges(): void;
 }
 
 export function getRaterCollection(db: Firestore, shopId: string): Collection<Rater> {
@@ -46,7 +46,7 @@ export async function prepareRatingUpdate(
   const reference = getRaterCollection(scope.db, shop.id).doc(userId);
   return {
     shopFields: isRatingChanged ? applyRaterToRating(applyRaterToRating(shop, previousRater, -1), rater, 1) : {},
-    write() {
+    writeChanges() {
       if (countRatings(rater) === 0) scope.transaction.delete(reference);
       else scope.transaction.set(reference, rater);
     },

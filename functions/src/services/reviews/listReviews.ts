@@ -2,6 +2,7 @@ import { AppError, type ListReviewsRequest, type ReviewPage, type Visit } from '
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getShopCollection, getVisitCollection } from '../collections';
 import type { ServiceContext } from '../context';
+import { getBlockReference } from '../friends/blockDocuments';
 import { readReviews } from './readReviews';
 
 const PAGE_SIZE = 20;
@@ -51,6 +52,6 @@ async function readVisitPage(
 
 async function readBlockedAuthorIds(db: Firestore, blockerId: string, visits: Visit[]): Promise<string[]> {
   if (visits.length === 0) return [];
-  const blocks = await db.getAll(...visits.map(({ userId }) => db.doc(`userBlocks/${blockerId}_${userId}`)));
+  const blocks = await db.getAll(...visits.map(({ userId }) => getBlockReference(db, blockerId, userId)));
   return blocks.filter((block) => block.exists).map((block) => block.get('blockedId'));
 }

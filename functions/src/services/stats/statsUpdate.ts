@@ -12,7 +12,7 @@ import { getAchievementCollection, getUserStatsCollection } from './statsCollect
 interface StatsUpdate {
   earnedAchievementCodes: AchievementCode[];
   /** Writes stats, profile and achievements, so it must follow the transaction's last read. */
-  write(): void;
+  writeChanges(): void;
 }
 
 /** Applies `updateStats` and awards what the result earns. It writes nothing for a deleted account. */
@@ -33,7 +33,7 @@ export async function prepareStatsUpdate(
   const earnedAchievementCodes = listNewAchievementCodes(profileStats);
   const achievementCodes = [...stats.achievementCodes, ...earnedAchievementCodes];
 
-  function write(): void {
+  function writeChanges(): void {
     if (!profileSnapshot.exists) return;
     transaction.set(statsReference, { ...stats, achievementCodes });
     transaction.update(profileReference, { ...profileStats, achievementCodes });
@@ -42,7 +42,7 @@ export async function prepareStatsUpdate(
     }
   }
 
-  return { earnedAchievementCodes, write };
+  return { earnedAchievementCodes, writeChanges };
 }
 
 /** Counts an approved shop or menu item towards the achievements of its author. */

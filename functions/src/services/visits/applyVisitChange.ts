@@ -44,8 +44,8 @@ export async function applyVisitChange(
     });
   }
 
-  reviewUpdate.write();
-  statsUpdate.write();
+  reviewUpdate.writeChanges();
+  statsUpdate.writeChanges();
   return statsUpdate.earnedAchievementCodes;
 }
 

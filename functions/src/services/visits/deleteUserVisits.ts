@@ -1,6 +1,7 @@
 import { getVisitCollection } from '../collections';
 import type { ServiceContext } from '../context';
-import { anonymizePriceReports } from '../prices/anonymizePriceReports';
+import { queryUserPriceReports } from '../prices/userPriceReports';
+import { updateMatches } from '../queryWrites';
 import { runInTransaction, type TransactionScope } from '../transactionScope';
 import { prepareReviewUpdate } from './reviewUpdate';
 import { readVisit, readVisitedShop } from './visitDocuments';
@@ -16,7 +17,7 @@ export async function deleteUserVisits(context: ServiceContext, userId: string):
   for (let page = await query.get(); !page.empty; page = await query.get()) {
     for (const { id } of page.docs) await runInTransaction(context, (scope) => deleteReview(scope, id));
   }
-  await anonymizePriceReports(context, userId);
+  await updateMatches(queryUserPriceReports(context.db, userId), { reportedBy: null });
 }
 
 async function deleteReview(scope: TransactionScope, visitId: string): Promise<void> {
@@ -24,5 +25,5 @@ async function deleteReview(scope: TransactionScope, visitId: string): Promise<v
   if (!previous) return;
   const shop = await readVisitedShop(scope, previous);
   const reviewUpdate = await prepareReviewUpdate(scope, shop, { previous, draft: null });
-  reviewUpdate.write();
+  reviewUpdate.writeChanges();
 }

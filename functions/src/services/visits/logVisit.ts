@@ -34,7 +34,7 @@ async function logVisitOnce(scope: TransactionScope, user: User, request: LogVis
   await requireUnusedId(scope, request);
   const quota = await requireQuota(scope, transaction, VISIT_LIMIT, user.id);
   const response = await createVisit(scope, user, request);
-  quota.consume();
+  quota.incrementCounter();
   transaction.create(receiptReference, { userId: user.id, response });
   scope.pendingEvents.push({ kind: 'friendVisit', actorId: user.id, visitId: request.id });
   return response;

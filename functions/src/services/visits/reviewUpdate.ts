@@ -15,7 +15,7 @@ interface ReviewUpdate {
   /** The visit after the change. */
   visit: Visit | null;
   /** Must follow the transaction's last read. */
-  write(): void;
+  writeChanges(): void;
 }
 
 function createVisit({ photoIds: _photoIds, ...fields }: VisitDraft, photos: PhotoReference[]): Visit {
@@ -48,9 +48,9 @@ export async function prepareReviewUpdate(
     selectCoverPhotoId(scope, shop, { visitId, previousPhotos: removed?.photos ?? [], photos: added?.photos ?? [] }),
   ]);
 
-  function write(): void {
-    attachment.write();
-    ratingUpdate.write();
+  function writeChanges(): void {
+    attachment.writeChanges();
+    ratingUpdate.writeChanges();
     updateShop(db, transaction, shop.id, { ...ratingUpdate.shopFields, coverPhotoId });
     if (visit) {
       transaction.set(getVisitCollection(db).doc(visitId), visit);
@@ -60,5 +60,5 @@ export async function prepareReviewUpdate(
     }
   }
 
-  return { authorId: userId, visit, write };
+  return { authorId: userId, visit, writeChanges };
 }

@@ -38,7 +38,7 @@ export function updateVisit(
       visitedAtMs: resolveVisitTimeMs(request.visitedAtMs, scope.now),
     };
     const earnedAchievementCodes = await applyVisitChange(scope, priceState, { previous, draft }, chosenMenuItem);
-    quota.consume();
+    quota.incrementCounter();
     return { earnedAchievementCodes };
   });
 }

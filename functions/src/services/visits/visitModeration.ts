@@ -45,8 +45,8 @@ export async function restoreVisitPhoto(
     visit.hidden ? stats : applyVisitToStats(applyVisitToStats(stats, previous, -1, scope.now), visit, 1, scope.now),
   );
 
-  reviewUpdate.write();
-  statsUpdate.write();
+  reviewUpdate.writeChanges();
+  statsUpdate.writeChanges();
 }
 
 /** A visit loses its price with its report, so that a later edit or restore does not recreate the report. */

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@drehpunkt/domain';
 import type { DocumentData, DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
 
 const BATCH_SIZE = 500;
@@ -15,9 +16,9 @@ async function writeMatches(
   addWrite: (batch: WriteBatch, reference: DocumentReference) => void,
 ): Promise<void> {
   const { docs } = await query.select().get();
-  for (let start = 0; start < docs.length; start += BATCH_SIZE) {
+  for (const chunk of splitIntoChunks(docs, BATCH_SIZE)) {
     const batch = query.firestore.batch();
-    for (const { ref } of docs.slice(start, start + BATCH_SIZE)) addWrite(batch, ref);
+    for (const { ref } of chunk) addWrite(batch, ref);
     await batch.commit();
   }
 }
