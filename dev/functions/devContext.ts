@@ -1,14 +1,15 @@
 import { createSmtpMailSender } from '@drehpunkt/functions/src/integrations/mailSender';
 import { createServiceContext, type ServiceContext } from '@drehpunkt/functions/src/services/context';
 import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../addresses';
 import { applyEmulatorEnvironment, SERVICE_ACCOUNT_ID } from '../stack/environment';
 import { createDiskMediaStore } from './diskMediaStore';
+import { configureEmulatorFirestore } from './emulatorFirestore';
 import { createLoggingPushSender } from './loggingPushSender';
 
 applyEmulatorEnvironment();
 const app = initializeApp({ projectId: PROJECT_ID, serviceAccountId: SERVICE_ACCOUNT_ID });
+const db = configureEmulatorFirestore(app);
 
 export function createDevContext(): ServiceContext {
   return createServiceContext(app, {
@@ -17,7 +18,7 @@ export function createDevContext(): ServiceContext {
       from: 'Drehpunkt <code@drehpunkt.example>',
     }),
     mediaStore: createDiskMediaStore(),
-    pushSender: createLoggingPushSender(getFirestore(app)),
+    pushSender: createLoggingPushSender(db),
     signInSecret: 'development-secret',
   });
 }
