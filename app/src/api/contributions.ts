@@ -1,10 +1,11 @@
 import type { Claim, IssueReport, ShopSubmission, Submission } from '@drehpunkt/domain';
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { documentId, limit, orderBy, startAfter, where } from 'firebase/firestore';
 import { useServices } from '../services/appServices';
 import type { Backend } from '../services/backend';
 import { createUserKey } from './queryKeys';
 import type { QueryState } from './queryState';
+import { useDocumentPages } from './useDocumentPages';
 import { useLiveQuery } from './useLiveQuery';
 
 const PAGE_SIZE = 15;
@@ -41,12 +42,10 @@ async function fetchPage(backend: Backend, userId: string, previous: Contributio
 /** Refetches whenever it is opened, because moderators decide without the app's knowledge. */
 export function useContributions(userId: string): UseInfiniteQueryResult<Contribution[]> {
   const { backend } = useServices();
-  return useInfiniteQuery({
+  return useDocumentPages<Contribution>({
     queryKey: createUserKey(userId, 'contributions'),
-    queryFn: ({ pageParam }: { pageParam: Contribution | null }) => fetchPage(backend, userId, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page[PAGE_SIZE - 1],
-    select: ({ pages }: InfiniteData<Contribution[]>) => pages.flat(),
+    pageSize: PAGE_SIZE,
+    fetchPage: (lastContribution) => fetchPage(backend, userId, lastContribution),
     staleTime: 0,
   });
 }

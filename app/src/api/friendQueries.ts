@@ -1,4 +1,4 @@
-import type { FriendRequest, Profile, Visit } from '@drehpunkt/domain';
+import { type FriendRequest, type Profile, splitIntoChunks, type Visit } from '@drehpunkt/domain';
 import { documentId, limit, orderBy, startAfter, where, type QueryConstraint } from 'firebase/firestore';
 import type { Backend, Observer, Unsubscribe } from '../services/backend';
 
@@ -7,9 +7,7 @@ const CHUNK_SIZE = 30;
 const SHOP_VISIT_BATCH_SIZE = 10;
 
 export function splitUserIds(userIds: string[]): string[][] {
-  return Array.from({ length: Math.ceil(userIds.length / CHUNK_SIZE) }, (_, index) =>
-    userIds.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
-  );
+  return splitIntoChunks(userIds, CHUNK_SIZE);
 }
 
 /** Newest first. The security rules refuse the whole query if one of `friendIds` is not a friend. */

@@ -16,7 +16,6 @@ import {
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
@@ -26,6 +25,7 @@ import { documentId, limit, orderBy, startAfter, where, type QueryConstraint } f
 import { useServices } from '../services/appServices';
 import type { Backend } from '../services/backend';
 import { createUserKey } from './queryKeys';
+import { useDocumentPages } from './useDocumentPages';
 
 const PAGE_SIZE = 20;
 
@@ -62,12 +62,10 @@ async function fetchQueuePage(backend: Backend, kind: QueueKind, previous: Queue
 /** The pending items, oldest first. */
 export function useQueueItems(kind: QueueKind): UseInfiniteQueryResult<QueueItem[]> {
   const { backend } = useServices();
-  return useInfiniteQuery({
+  return useDocumentPages<QueueItem>({
     queryKey: createModerationKey('queue', kind),
-    queryFn: ({ pageParam }: { pageParam: QueueItem | null }) => fetchQueuePage(backend, kind, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page[PAGE_SIZE - 1],
-    select: ({ pages }: InfiniteData<QueueItem[]>) => pages.flat(),
+    pageSize: PAGE_SIZE,
+    fetchPage: (lastItem) => fetchQueuePage(backend, kind, lastItem),
     staleTime: 0,
   });
 }

@@ -10,6 +10,7 @@ import { limit, orderBy, startAfter, where } from 'firebase/firestore';
 import { useServices } from '../services/appServices';
 import { createShopKey, createUserKey } from './queryKeys';
 import type { QueryState } from './queryState';
+import { useDocumentPages } from './useDocumentPages';
 import { useLiveQuery } from './useLiveQuery';
 
 const POST_PAGE_SIZE = 20;
@@ -44,18 +45,16 @@ export function useOwnPosts<Post extends NewsPost>(
   authorId: string,
 ): UseInfiniteQueryResult<Post[]> {
   const { backend } = useServices();
-  return useInfiniteQuery({
+  return useDocumentPages<Post>({
     queryKey: createShopKey(shopId, 'ownPosts', collectionId, authorId),
-    queryFn: ({ pageParam }) =>
+    pageSize: POST_PAGE_SIZE,
+    fetchPage: (lastPost) =>
       backend.getDocuments<Post>(`shops/${shopId}/${collectionId}`, [
         where('authorId', '==', authorId),
         orderBy('createdAtMs', 'desc'),
-        startAfter(pageParam),
+        ...(lastPost ? [startAfter(lastPost.createdAtMs)] : []),
         limit(POST_PAGE_SIZE),
       ]),
-    initialPageParam: Number.MAX_SAFE_INTEGER,
-    getNextPageParam: (posts) => posts[POST_PAGE_SIZE - 1]?.createdAtMs,
-    select: ({ pages }) => pages.flat(),
   });
 }
 

@@ -3,7 +3,6 @@ import {
   createEmptyPriceArea,
   createShopPriceArea,
   getAreaDocumentId,
-  getErrorCode,
   MINUTE_MS,
   type AreaReference,
   type PriceArea,
@@ -12,12 +11,11 @@ import {
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useServices } from '../services/appServices';
 import type { Backend } from '../services/backend';
+import { fetchVisibleDocument } from './fetchVisibleDocument';
 import { createShopKey } from './queryKeys';
 
 async function fetchShopArea(backend: Backend, shopId: string): Promise<PriceArea> {
-  const shop = await backend.getDocument<Shop>(`shops/${shopId}`).catch((error: unknown) => {
-    if (getErrorCode(error) !== 'permission-denied') throw error;
-  });
+  const shop = await fetchVisibleDocument<Shop>(backend, `shops/${shopId}`);
   if (!shop) throw new AppError('shop-not-found', `No visible shop has shopId ${shopId}`);
   return createShopPriceArea(shop);
 }

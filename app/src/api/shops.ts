@@ -1,8 +1,9 @@
-import { AppError, getErrorCode, UNKNOWN_HOURS, type MenuItem, type OpeningHours, type Shop } from '@drehpunkt/domain';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { AppError, UNKNOWN_HOURS, type MenuItem, type OpeningHours, type Shop } from '@drehpunkt/domain';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { where } from 'firebase/firestore';
 import { useServices } from '../services/appServices';
 import type { Backend } from '../services/backend';
+import { fetchVisibleDocument } from './fetchVisibleDocument';
 import { createShopKey } from './queryKeys';
 
 export interface ShopWithHours {
@@ -11,22 +12,21 @@ export interface ShopWithHours {
 }
 
 export async function fetchShop(backend: Backend, shopId: string): Promise<ShopWithHours> {
-  try {
-    const [shop, hours] = await Promise.all([
-      backend.getDocument<Shop>(`shops/${shopId}`),
-      backend.getDocument<OpeningHours>(`openingHours/${shopId}`),
-    ]);
-    if (shop) return { shop, hours: hours ?? UNKNOWN_HOURS };
-  } catch (error) {
-    // The security rules deny a missing shop in the same way as a hidden one.
-    if (getErrorCode(error) !== 'permission-denied') throw error;
-  }
-  throw new AppError('shop-not-found', `No visible shop has shopId ${shopId}`);
+  const [shop, hours] = await Promise.all([
+    fetchVisibleDocument<Shop>(backend, `shops/${shopId}`),
+    fetchVisibleDocument<OpeningHours>(backend, `openingHours/${shopId}`),
+  ]);
+  if (!shop) throw new AppError('shop-not-found', `No visible shop has shopId ${shopId}`);
+  return { shop, hours: hours ?? UNKNOWN_HOURS };
+}
+
+export function createShopQueryOptions(backend: Backend, shopId: string): UseQueryOptions<ShopWithHours> {
+  return { queryKey: createShopKey(shopId, 'document'), queryFn: () => fetchShop(backend, shopId) };
 }
 
 export function useShop(shopId: string): UseQueryResult<ShopWithHours> {
   const { backend } = useServices();
-  return useQuery({ queryKey: createShopKey(shopId, 'document'), queryFn: () => fetchShop(backend, shopId) });
+  return useQuery(createShopQueryOptions(backend, shopId));
 }
 
 export function useMenuItems(shopId: string): UseQueryResult<MenuItem[]> {

@@ -1,7 +1,8 @@
-import { AppError, getErrorCode, type Visit } from '@drehpunkt/domain';
+import { AppError, type Visit } from '@drehpunkt/domain';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../services/appServices';
 import type { Backend } from '../services/backend';
+import { fetchVisibleDocument } from './fetchVisibleDocument';
 import { createShopKey, createUserKey } from './queryKeys';
 
 /** The queries that logging, editing or deleting the visit makes stale. */
@@ -10,10 +11,7 @@ export function listVisitQueryKeys({ shopId, userId }: Pick<Visit, 'shopId' | 'u
 }
 
 async function fetchVisit(backend: Backend, visitId: string): Promise<Visit> {
-  const visit = await backend.getDocument<Visit>(`visits/${visitId}`).catch((error: unknown) => {
-    // The security rules deny a deleted visit in the same way as a stranger's.
-    if (getErrorCode(error) !== 'permission-denied') throw error;
-  });
+  const visit = await fetchVisibleDocument<Visit>(backend, `visits/${visitId}`);
   if (!visit) throw new AppError('not-found', `No visible visit has visitId ${visitId}`);
   return visit;
 }

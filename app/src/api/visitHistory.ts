@@ -1,9 +1,10 @@
 import type { Visit } from '@drehpunkt/domain';
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { documentId, limit, orderBy, startAfter, where, type QueryConstraint } from 'firebase/firestore';
 import { useServices } from '../services/appServices';
 import { createUserKey } from './queryKeys';
 import type { QueryState } from './queryState';
+import { useDocumentPages } from './useDocumentPages';
 import { useLiveQuery } from './useLiveQuery';
 
 const RECENT_VISIT_COUNT = 3;
@@ -20,10 +21,6 @@ function createConstraints(userId: string, visitCount: number, previousVisit: Vi
   ];
 }
 
-function flattenPages({ pages }: InfiniteData<Visit[]>): Visit[] {
-  return pages.flat();
-}
-
 /** Includes hidden visits, so `userId` must be the current user. */
 export function useRecentVisits(userId: string): QueryState<Visit[]> {
   const { backend } = useServices();
@@ -35,12 +32,9 @@ export function useRecentVisits(userId: string): QueryState<Visit[]> {
 /** Includes hidden visits, so `userId` must be the current user. */
 export function useVisitHistory(userId: string): UseInfiniteQueryResult<Visit[]> {
   const { backend } = useServices();
-  return useInfiniteQuery({
+  return useDocumentPages<Visit>({
     queryKey: createUserKey(userId, 'visitHistory'),
-    queryFn: ({ pageParam }: { pageParam: Visit | null }) =>
-      backend.getDocuments<Visit>('visits', createConstraints(userId, PAGE_SIZE, pageParam)),
-    initialPageParam: null,
-    getNextPageParam: (page) => page[PAGE_SIZE - 1],
-    select: flattenPages,
+    pageSize: PAGE_SIZE,
+    fetchPage: (lastVisit) => backend.getDocuments('visits', createConstraints(userId, PAGE_SIZE, lastVisit)),
   });
 }

@@ -2,9 +2,9 @@ import type { WatchItem } from '@drehpunkt/domain';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../services/appServices';
 import type { Backend } from '../services/backend';
-import { createShopKey, createUserKey } from './queryKeys';
+import { createUserKey } from './queryKeys';
 import type { QueryState } from './queryState';
-import { fetchShop, type ShopWithHours } from './shops';
+import { createShopQueryOptions, type ShopWithHours } from './shops';
 import { useLiveQuery } from './useLiveQuery';
 
 function getWatchlistPath(userId: string): string {
@@ -25,10 +25,7 @@ export function useWatchedShopQueries(items: WatchItem[], isVisible: boolean): U
   const { backend } = useServices();
   return useQueries({
     subscribed: isVisible,
-    queries: items.map(({ shopId }) => ({
-      queryKey: createShopKey(shopId, 'document'),
-      queryFn: () => fetchShop(backend, shopId),
-    })),
+    queries: items.map(({ shopId }) => createShopQueryOptions(backend, shopId)),
   });
 }
 

@@ -1,8 +1,9 @@
 import {
+  type Bounds,
+  computeDistanceMeters,
+  type Coordinates,
   createBoundsAround,
   getBoundsCenter,
-  type Bounds,
-  type Coordinates,
   type ShopSummary,
 } from '@drehpunkt/domain';
 import { create } from 'zustand';
@@ -40,6 +41,12 @@ export function useMapCenter(): Coordinates {
 
 export function getMapCenter(): Coordinates {
   return getBoundsCenter(useMapStore.getState().visibleBounds);
+}
+
+/** The distance from the centre of the visible area to its eastern edge. */
+export function getVisibleRadiusMeters(): number {
+  const center = getMapCenter();
+  return computeDistanceMeters(center, { ...center, lng: useMapStore.getState().visibleBounds.east });
 }
 
 export function setVisibleBounds(visibleBounds: Bounds): void {

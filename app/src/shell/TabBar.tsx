@@ -11,7 +11,7 @@ import { Touchable } from '../components/controls/Touchable';
 import { AppText } from '../components/display/AppText';
 import { CountBadge } from '../components/display/CountBadge';
 import { Icon } from '../components/display/Icon';
-import { useIncomingRequestCount } from '../screens/friends/useIncomingRequestCount';
+import { useIncomingRequestCount } from '../components/friends/useIncomingRequestCount';
 import { createStylesHook, SPACING } from '../theme';
 
 const TABS = [

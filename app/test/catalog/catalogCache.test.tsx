@@ -14,7 +14,7 @@ const REPRICED_SHOP = { ...BERLIN_SHOP, priceCents: 800 };
 const PENDING_SHOP = createShopSummaryFixture({ id: 'pending', isPending: true });
 const BERLIN_BOUNDS = createBoundsAround(BERLIN_SHOP, 1000);
 
-function launch({ shops = [BERLIN_SHOP, MUNICH_SHOP], bounds = BERLIN_BOUNDS, ...options } = {}) {
+function launchWithShops({ shops = [BERLIN_SHOP, MUNICH_SHOP], bounds = BERLIN_BOUNDS, ...options } = {}) {
   return launchCatalog({ documents: createTileDocuments(shops), bounds, ...options });
 }
 
@@ -27,19 +27,19 @@ async function publishShops(backend, shops) {
 
 describe('fetching', () => {
   it('reads only the tiles of the requested area', async () => {
-    const { listReadTileIds } = await launch();
+    const { listReadTileIds } = await launchWithShops();
 
     expect(listReadTileIds()).toEqual(['u33']);
   });
 
   it('reads every tile once on an unmetered connection', async () => {
-    const { listReadTileIds } = await launch({ isUnmetered: true });
+    const { listReadTileIds } = await launchWithShops({ isUnmetered: true });
 
     expect(listReadTileIds().sort()).toEqual(['u28', 'u33']);
   });
 
   it('shows a change that is published while the app runs', async () => {
-    const { backend, result } = await launch();
+    const { backend, result } = await launchWithShops();
 
     await publishShops(backend, [REPRICED_SHOP]);
 
@@ -47,7 +47,7 @@ describe('fetching', () => {
   });
 
   it('drops a tile that the server has deleted', async () => {
-    const { backend, result } = await launch();
+    const { backend, result } = await launchWithShops();
 
     await publishShops(backend, [MUNICH_SHOP]);
 
@@ -55,7 +55,7 @@ describe('fetching', () => {
   });
 
   it('lists a shop once after its tile has split', async () => {
-    const { backend, result } = await launch();
+    const { backend, result } = await launchWithShops();
     const spandauShops = Array.from({ length: 2000 }, (_, index) => ({ ...BERLIN_SHOP, id: `${index}`, lng: 13.2 }));
 
     await publishShops(backend, [BERLIN_SHOP, ...spandauShops]);
@@ -65,10 +65,10 @@ describe('fetching', () => {
 });
 
 describe('after a restart', () => {
-  beforeEach(() => launch());
+  beforeEach(() => launchWithShops());
 
   it('reads no tile that is cached and unchanged', async () => {
-    const { listReadTileIds, result } = await launch();
+    const { listReadTileIds, result } = await launchWithShops();
 
     expect(result.current.data).toMatchObject([BERLIN_SHOP]);
     expect(listReadTileIds()).toEqual([]);
@@ -77,7 +77,7 @@ describe('after a restart', () => {
   it('shows the cached shops and their age offline', async () => {
     jest.setSystemTime(NOW.getTime() + DAY_MS);
 
-    const { result } = await launch({ isOnline: false });
+    const { result } = await launchWithShops({ isOnline: false });
 
     expect(result.current).toMatchObject({ data: [BERLIN_SHOP], error: { code: 'offline' } });
     expect(result.current.dataUpdatedAt - NOW.getTime()).toBeLessThan(MINUTE_MS);
@@ -89,7 +89,7 @@ describe('after a restart', () => {
   ])('shows, in a wide view after %i hours, the price %i', async (hourCount, priceCents) => {
     jest.setSystemTime(NOW.getTime() + hourCount * HOUR_MS);
 
-    const { result } = await launch({ shops: [REPRICED_SHOP], bounds: GERMANY_BOUNDS });
+    const { result } = await launchWithShops({ shops: [REPRICED_SHOP], bounds: GERMANY_BOUNDS });
 
     expect(result.current.data).toMatchObject([{ priceCents }]);
   });
@@ -101,7 +101,7 @@ describe('after a restart', () => {
   ])('fetches a tile again when its row %s', async (_, corruptRow) => {
     await AsyncStorage.setItem('shopTile.u33', corruptRow(await AsyncStorage.getItem('shopTile.u33')));
 
-    const { listReadTileIds, result } = await launch();
+    const { listReadTileIds, result } = await launchWithShops();
 
     expect(listReadTileIds()).toEqual(['u33']);
     expect(result.current.data).toMatchObject([BERLIN_SHOP]);
@@ -112,7 +112,7 @@ describe('after a restart', () => {
     const expected = await AsyncStorage.getAllKeys();
     await AsyncStorage.setItem('shopTile.u28', 'garbage');
 
-    await launch({ isOnline: false });
+    await launchWithShops({ isOnline: false });
 
     expect(await AsyncStorage.getAllKeys()).toEqual(expected);
   });
@@ -127,21 +127,21 @@ describe('a catalog larger than the cache', () => {
   }));
 
   it('stays within 4.5 MB', async () => {
-    await launch({ shops, bounds: GERMANY_BOUNDS });
+    await launchWithShops({ shops, bounds: GERMANY_BOUNDS });
 
     expect(await readCacheByteCount()).toBeLessThanOrEqual(4_500_000);
   });
 
   it('keeps the tiles nearest to the map centre', async () => {
-    await launch({ shops, bounds: GERMANY_BOUNDS });
+    await launchWithShops({ shops, bounds: GERMANY_BOUNDS });
 
-    const { result } = await launch({ bounds: GERMANY_BOUNDS, isOnline: false });
+    const { result } = await launchWithShops({ bounds: GERMANY_BOUNDS, isOnline: false });
 
     expect(new Set(result.current.data.map((shop) => shop.lng))).toEqual(new Set([7.5, 9, 10.5, 12]));
   });
 
   it('is not prefetched', async () => {
-    const { listReadTileIds } = await launch({ shops, isUnmetered: true });
+    const { listReadTileIds } = await launchWithShops({ shops, isUnmetered: true });
 
     expect(listReadTileIds()).toEqual(['u33']);
   });
@@ -149,10 +149,10 @@ describe('a catalog larger than the cache', () => {
 
 describe('shops that were read directly', () => {
   it('replaces the summary from the tile, also after a restart', async () => {
-    await launch();
+    await launchWithShops();
     await act(async () => updateCachedShop(REPRICED_SHOP));
 
-    const { result } = await launch();
+    const { result } = await launchWithShops();
 
     expect(result.current.data).toMatchObject([{ priceCents: 800 }]);
   });
@@ -161,7 +161,7 @@ describe('shops that were read directly', () => {
     [1, 800],
     [11, 900],
   ])('shows, for a tile published %i minutes later, the price %i', async (minuteCount, priceCents) => {
-    const { backend, result } = await launch();
+    const { backend, result } = await launchWithShops();
     await act(async () => updateCachedShop(REPRICED_SHOP));
     await advanceTimers(minuteCount * MINUTE_MS);
 
@@ -171,7 +171,7 @@ describe('shops that were read directly', () => {
   });
 
   it('hides a removed shop that is still in its tile', async () => {
-    const { result } = await launch();
+    const { result } = await launchWithShops();
 
     await act(async () => removeCachedShop('berlin'));
 
@@ -180,7 +180,7 @@ describe('shops that were read directly', () => {
 
   it('lists a pending shop until its creator signs out', async () => {
     setCurrentUser(createUserFixture());
-    const { result } = await launch({ shops: [] });
+    const { result } = await launchWithShops({ shops: [] });
     await act(async () => updateCachedShop(PENDING_SHOP));
     expect(result.current.data).toMatchObject([PENDING_SHOP]);
 
@@ -191,7 +191,7 @@ describe('shops that were read directly', () => {
 
   it('replaces a pending shop once it is published', async () => {
     setCurrentUser(createUserFixture());
-    const { backend, result } = await launch({ shops: [] });
+    const { backend, result } = await launchWithShops({ shops: [] });
     await act(async () => updateCachedShop(PENDING_SHOP));
 
     await publishShops(backend, [PENDING_SHOP]);

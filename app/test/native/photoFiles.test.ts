@@ -15,7 +15,7 @@ function mockDecodedImage(originalDimensions) {
       file.write(`${format} ${width}x${height}`.padEnd(compress * 1_500_000));
       return { uri: file.uri };
     }
-    const release = () => {};
+    const release = jest.fn();
     return { release, resize: createContext, renderAsync: async () => ({ width, height, saveAsync, release }) };
   }
   ImageManipulator.manipulate.mockReturnValue(createContext(originalDimensions));

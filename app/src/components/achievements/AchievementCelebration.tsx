@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../api/profiles';
+import { joinDetails } from '../../i18n/textFormat';
 import { useCurrentUser } from '../../session/sessionStore';
 import { ThemeProvider, useTheme } from '../../theme';
 import { AppText } from '../display/AppText';
@@ -53,7 +54,7 @@ function CelebrationContent({ userId, code }: { userId: string; code: Achievemen
       <CelebrationBadge code={code} />
       <Column gap="md" align="center">
         <AppText variant="overline" color="accentText" isCentered>
-          {[t('achievements.newAchievement'), fraction].filter(Boolean).join(' · ')}
+          {joinDetails([t('achievements.newAchievement'), fraction])}
         </AppText>
         <HighlightedText role="heading" isCentered>
           {t(`achievements.titles.${code}`)}

@@ -1,4 +1,4 @@
-import type { AchievementProgress } from '@drehpunkt/domain';
+import { type AchievementProgress, splitIntoChunks } from '@drehpunkt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -47,12 +47,9 @@ export function AchievementGrid({ userId, items }: AchievementGridProps): ReactN
     );
   }
 
-  const rows = Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
   return (
     <>
-      {rows.map((row, rowIndex) => (
+      {splitIntoChunks(items, columnCount).map((row, rowIndex) => (
         <Row key={rowIndex} align="flex-start">
           {row.map(renderCell)}
         </Row>

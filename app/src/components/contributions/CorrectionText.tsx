@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters, type Formatters } from '../../i18n/formatters';
+import { isolateLeftToRight } from '../../i18n/textFormat';
 import type { ColorName } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Column } from '../layout/Column';
@@ -51,11 +52,6 @@ function formatCorrection(t: TFunction, formatters: Formatters, correction: Corr
     case 'price':
       return [formatters.formatDish(correction.dish), formatters.formatPrice(correction.priceCents)];
   }
-}
-
-/** Keeps the order of two numbers in an Arabic line. */
-function isolateLeftToRight(text: string): string {
-  return `\u2066${text}\u2069`;
 }
 
 /** Consecutive days with equal hours share a line. */

@@ -1,4 +1,4 @@
-import { CATEGORIES, MEATS } from '@drehpunkt/domain';
+import { CATEGORIES, type Category, MEATS } from '@drehpunkt/domain';
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +8,14 @@ interface FormDishChipsProps<Values extends FieldValues> {
   control: Control<Values>;
   categoryName: FieldPath<Values>;
   meatName: FieldPath<Values>;
+  categories?: readonly Category[];
 }
 
 export function FormDishChips<Values extends FieldValues>({
   control,
   categoryName,
   meatName,
+  categories = CATEGORIES,
 }: FormDishChipsProps<Values>): ReactNode {
   const { t } = useTranslation();
   return (
@@ -22,7 +24,7 @@ export function FormDishChips<Values extends FieldValues>({
         control={control}
         name={categoryName}
         label={t('facts.price.dish')}
-        options={CATEGORIES}
+        options={categories}
         getLabel={(category) => t(`common.categories.${category}`)}
       />
       <FormRadioChips

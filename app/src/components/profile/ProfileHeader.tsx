@@ -1,11 +1,11 @@
 import type { User } from '@drehpunkt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatHandle } from '../../i18n/textFormat';
 import { Avatar } from '../artwork/Avatar';
 import { AppText } from '../display/AppText';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
-import { formatHandle } from './formatHandle';
 
 interface ProfileHeaderProps {
   user: Pick<User, 'handle' | 'displayName' | 'avatarPhotoId'>;

@@ -3,7 +3,6 @@ import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
-import { createStylesHook, RADII, SPACING } from '../../theme';
 import { Avatar } from '../artwork/Avatar';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
@@ -12,6 +11,7 @@ import { Tag } from '../display/Tag';
 import { UserText } from '../display/UserText';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
+import { InsetPanel } from '../layout/InsetPanel';
 import { Row } from '../layout/Row';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { useOpenIssueReport } from './useOpenIssueReport';
@@ -25,7 +25,6 @@ interface ReviewCardProps {
 
 export function ReviewCard({ review, actions, footer }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatDate, formatDish } = useFormatters();
   const openIssueReport = useOpenIssueReport();
 
@@ -52,19 +51,15 @@ export function ReviewCard({ review, actions, footer }: ReviewCardProps): ReactN
         onReport={(photoId) => openIssueReport({ kind: 'photo', photoId })}
       />
       {review.replyText !== null && (
-        <Column gap="xs" style={styles.reply}>
+        <InsetPanel>
           <Row gap="xs">
             <Icon icon={Reply} size={16} color="textSecondary" />
             <AppText variant="captionStrong">{t('shop.reviews.ownerReply')}</AppText>
           </Row>
           <UserText color="textSecondary">{review.replyText}</UserText>
-        </Column>
+        </InsetPanel>
       )}
       {footer}
     </Card>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  reply: { padding: SPACING.md, borderRadius: RADII.field, backgroundColor: colors.surfaceMuted },
-}));

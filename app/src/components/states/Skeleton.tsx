@@ -32,3 +32,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactNode
     </Column>
   );
 }
+
+export function CardSkeletons({ cardCount = 3 }: { cardCount?: number }): ReactNode {
+  return Array.from({ length: cardCount }, (_, index) => <Skeleton key={index} height={132} radius="card" />);
+}

@@ -8,7 +8,7 @@ import { AppText } from '../../components/display/AppText';
 import { Tag } from '../../components/display/Tag';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
-import { formatHandle } from '../../components/profile/formatHandle';
+import { formatHandle } from '../../i18n/textFormat';
 import { createContentPrompt, type PromptProps } from './prompts';
 
 interface AuthorRowProps extends PromptProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Stars } from '../../components/display/Stars';
 import { UserText } from '../../components/display/UserText';
 import { Column } from '../../components/layout/Column';
+import { InsetPanel } from '../../components/layout/InsetPanel';
 import { Row } from '../../components/layout/Row';
-import { InsetPanel } from './InsetPanel';
 import { SignedPhotoButton } from './SignedPhotoButton';
 
 /** Renders nothing for content without text, stars or photos, such as a shop. */

@@ -17,8 +17,8 @@ import { UserText } from '../../components/display/UserText';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
-import { formatHandle } from '../../components/profile/formatHandle';
 import { useFormatters } from '../../i18n/formatters';
+import { formatHandle, joinDetails } from '../../i18n/textFormat';
 import { ContentPreview } from './ContentPreview';
 import { formatByline } from './formatByline';
 import { createContentPrompt, type PromptProps } from './prompts';
@@ -34,7 +34,7 @@ export function LogEntryCard({ entry, openPrompt }: PromptProps & { entry: Moder
   const age = useFormatters().formatAge(entry.createdAtMs, useNow());
   const handle = entry.userHandle && formatHandle(entry.userHandle);
   const kindName = translateSubjectKind(t, entry.subject);
-  const names = (entry.subject.kind === 'user' ? [handle] : [entry.shopName, handle]).filter(Boolean).join(' · ');
+  const names = joinDetails(entry.subject.kind === 'user' ? [handle] : [entry.shopName, handle]);
   const undoRequest = getUndoRequest(entry);
 
   return (

@@ -14,12 +14,13 @@ import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { ShopHeading } from '../../components/shops/ShopHeading';
+import { InlineQueryStates } from '../../components/states/InlineQueryStates';
 import { QueryStates } from '../../components/states/QueryStates';
+import { CardSkeletons } from '../../components/states/Skeleton';
+import { joinDetails } from '../../i18n/textFormat';
 import { useStackNavigation, type StackScreenProps } from '../../routes';
-import { CardSkeletons } from '../owner/CardSkeletons';
-import { ShopHeading } from '../owner/ShopHeading';
 import { AuthorRow } from './AuthorRow';
-import { InlineQueryStates } from './InlineQueryStates';
 import { ModeratorGuard } from './ModeratorGuard';
 import { PriceReportList } from './PriceReportList';
 import { createContentPrompt, type PromptProps } from './prompts';
@@ -47,7 +48,7 @@ function ShopModeration({ shopId, openPrompt }: PromptProps & { shopId: string }
           <>
             <ShopHeading shop={shop}>
               <AppText variant="caption" color="textMuted">
-                {[shop.street, shop.city].filter(Boolean).join(' · ')}
+                {joinDetails([shop.street, shop.city])}
               </AppText>
             </ShopHeading>
             <VisibilityBanner shop={shop} openPrompt={openPrompt} />

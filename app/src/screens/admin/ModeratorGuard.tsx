@@ -2,13 +2,13 @@ import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
+import { useFormSheet } from '../../components/forms/useFormSheet';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { GuestState } from '../../components/states/GuestState';
 import { useStackNavigation } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
-import { useFormSheet } from '../owner/FormSheet';
 import type { Prompt, PromptProps } from './prompts';
 import { ReasonSheet } from './ReasonSheet';
 

@@ -8,12 +8,13 @@ import { object } from 'yup';
 import { refreshModeratedData } from '../../api/moderation';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { FormTextField } from '../../components/forms/FormTextField';
+import type { SheetVisibility } from '../../components/forms/useFormSheet';
 import { Column } from '../../components/layout/Column';
 import { showToast } from '../../components/overlays/toastStore';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useServices } from '../../services/appServices';
-import { FormSheet, type SheetVisibility } from '../owner/FormSheet';
 import type { Prompt } from './prompts';
 
 export function ReasonSheet({ prompt, ...visibility }: SheetVisibility & { prompt: Prompt }): ReactNode {

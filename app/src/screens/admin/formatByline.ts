@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatHandle } from '../../components/profile/formatHandle';
+import { formatHandle } from '../../i18n/textFormat';
 
 /** `handle` is `null` for a deleted account. */
 export function formatByline(t: TFunction, handle: string | null, age: string): string {

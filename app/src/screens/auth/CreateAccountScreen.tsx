@@ -1,7 +1,6 @@
 import { createAccountSchema, getErrorCode, LIMITS } from '@drehpunkt/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import AtSign from 'lucide-react-native/icons/at-sign';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { DisplayNameField } from '../../components/profile/DisplayNameField';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import type { StackScreenProps } from '../../routes';
 import { useSettingsStore } from '../../session/settingsStore';
@@ -56,14 +56,7 @@ export function CreateAccountScreen({ navigation }: StackScreenProps<'CreateAcco
         autoComplete="username-new"
         autoCorrect={false}
       />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('auth.account.displayName')}
-        hint={t('auth.account.displayNameHint')}
-        icon={UserRound}
-        autoComplete="given-name"
-      />
+      <DisplayNameField control={control} name="displayName" />
       {getErrorCode(creation.error) !== 'handle-taken' && <ErrorBanner error={creation.error} />}
       <Column>
         <AppText variant="caption" color="textSecondary">

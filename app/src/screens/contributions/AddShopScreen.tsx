@@ -5,13 +5,13 @@ import { useLocationStore } from '../../catalog/locationStore';
 import { getMapCenter, useMapStore } from '../../catalog/mapStore';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useBackHandler } from '../../components/overlays/useBackHandler';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import type { StackScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { DetailsStep } from './addShop/DetailsStep';
 import { DuplicateCheck } from './addShop/DuplicateCheck';
 import { PositionStep } from './addShop/PositionStep';
 import { useAddShopForm } from './addShop/useAddShopForm';
-import { GuestScreen } from './GuestScreen';
 
 /** About 110 km. The centre of a map that shows more is no useful place to start at street level. */
 const OVERVIEW_HEIGHT_DEGREES = 1;
@@ -47,7 +47,7 @@ export function AddShopScreen({ route }: StackScreenProps<'AddShop'>): ReactNode
   useBackHandler(isPositionConfirmed, movePin);
 
   const header = <StackHeader dismissal="close" title={t('map.addShop')} />;
-  if (!user) return <GuestScreen header={header} />;
+  if (!user) return <GuestScreen feature="contributions" header={header} />;
   if (!position || !isPositionConfirmed) {
     return <PositionStep header={header} initialPosition={position} onConfirm={confirmPosition} />;
   }

@@ -22,10 +22,11 @@ import { UserText } from '../../components/display/UserText';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Divider } from '../../components/layout/Divider';
+import { InsetPanel } from '../../components/layout/InsetPanel';
 import { Row } from '../../components/layout/Row';
 import { useFormatters, type Formatters } from '../../i18n/formatters';
+import { joinDetails } from '../../i18n/textFormat';
 import { useStackNavigation } from '../../routes';
-import { createStylesHook, RADII, SPACING } from '../../theme';
 
 const KIND_ICONS: Record<Contribution['kind'], LucideIcon> = {
   shop: MapPinPlus,
@@ -93,7 +94,7 @@ export function ContributionCard({ contribution }: { contribution: Contribution 
       <Column>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </AppText>
       </Column>
       {contribution.kind === 'report' && <ReportContent report={contribution} />}
@@ -105,20 +106,19 @@ export function ContributionCard({ contribution }: { contribution: Contribution 
 }
 
 function ReportContent({ report: { correction, text } }: { report: IssueReport }): ReactNode {
-  const styles = useStyles();
   // The title already says all that a `closed` correction contains.
   const hasValues = correction !== null && correction.kind !== 'closed';
   if (!hasValues && text === '') return null;
 
   return (
-    <Column gap="xs" style={styles.reportContent}>
+    <InsetPanel>
       {hasValues && <CorrectionText correction={correction} />}
       {text !== '' && (
         <UserText variant="caption" color="textSecondary">
           {text}
         </UserText>
       )}
-    </Column>
+    </InsetPanel>
   );
 }
 
@@ -136,7 +136,3 @@ function DecisionReason({ reason }: { reason: string }): ReactNode {
     </>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  reportContent: { padding: SPACING.md, borderRadius: RADII.field, backgroundColor: colors.surfaceMuted },
-}));

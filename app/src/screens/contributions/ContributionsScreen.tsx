@@ -7,21 +7,19 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { NextPageFooter } from '../../components/states/NextPageFooter';
 import { QueryStates } from '../../components/states/QueryStates';
-import { Skeleton } from '../../components/states/Skeleton';
+import { CardSkeletons } from '../../components/states/Skeleton';
 import { useStackNavigation } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { ContributionCard } from './ContributionCard';
-import { GuestScreen } from './GuestScreen';
-
-const SKELETON_CARD_COUNT = 5;
 
 export function ContributionsScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const header = <StackHeader title={t('profile.links.contributions')} />;
-  if (!user) return <GuestScreen header={header} />;
+  if (!user) return <GuestScreen feature="contributions" header={header} />;
 
   return (
     <Screen header={header} isScrollable={false}>
@@ -32,12 +30,14 @@ export function ContributionsScreen(): ReactNode {
 
 function ContributionList({ userId }: { userId: string }): ReactNode {
   const query = useContributions(userId);
-  const skeleton = Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-    <Skeleton key={index} height={108} radius="card" />
-  ));
 
   return (
-    <QueryStates query={query} layout="list" skeleton={skeleton} emptyState={<NoContributionsState />}>
+    <QueryStates
+      query={query}
+      layout="list"
+      skeleton={<CardSkeletons cardCount={4} />}
+      emptyState={<NoContributionsState />}
+    >
       {(contributions) => (
         <ScreenList
           separator="gap"

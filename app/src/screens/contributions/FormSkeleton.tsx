@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '../../components/states/LoadingState';
 import { Skeleton, SkeletonRows } from '../../components/states/Skeleton';
 import { SIZES } from '../../theme';
 
 export function FormSkeleton(): ReactNode {
   return (
-    <LoadingState>
+    <>
       <SkeletonRows rowCount={1} />
       <Skeleton width="40%" height={12} />
       <Skeleton height={SIZES.field} radius="field" />
       <Skeleton width="30%" height={12} />
       <Skeleton height={2 * SIZES.field} radius="field" />
-    </LoadingState>
+    </>
   );
 }

@@ -22,12 +22,12 @@ import { FormDishChips } from '../../components/forms/FormDishChips';
 import { FormPriceField } from '../../components/forms/FormPriceField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
+import { useScrollToLastField } from '../../components/forms/useScrollToLastField';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useFormatters } from '../../i18n/formatters';
 import { ReportedShopCard } from './ReportedShopCard';
-import { useScrollToLastField } from './useScrollToLastField';
 
 const formSchema = submitMenuItemSchema
   .pick(['name', 'category', 'meat'])

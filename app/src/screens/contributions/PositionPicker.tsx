@@ -17,10 +17,10 @@ import { useUserPosition } from '../../catalog/locationStore';
 import { useShopsInBounds } from '../../catalog/useCatalog';
 import { IconButton } from '../../components/controls/IconButton';
 import { Banner } from '../../components/display/Banner';
+import { PositionPin } from '../../components/map/PositionPin';
 import { ShopMap } from '../../components/map/ShopMap';
 import { MAP_LOGO_HEIGHT_DP } from '../../services/map';
 import { createStylesHook, RADII, SPACING } from '../../theme';
-import { PositionPin } from './PositionPin';
 
 const CAMERA_RADIUS_METERS = 100;
 /** From the centre to a corner. In a wider view, the pin's tip covers several buildings. */

@@ -2,10 +2,10 @@ import type { SubmitMenuItemRequest } from '@drehpunkt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import type { StackScreenProps } from '../../routes';
 import { useServices } from '../../services/appServices';
 import { useCurrentUser } from '../../session/sessionStore';
-import { GuestScreen } from './GuestScreen';
 import { MenuItemForm } from './MenuItemForm';
 import { MenuItemResult } from './MenuItemResult';
 import { ShopFormStates } from './ShopFormStates';
@@ -22,7 +22,7 @@ export function ReportMenuItemScreen({ route }: StackScreenProps<'ReportMenuItem
   }
 
   const header = <StackHeader dismissal="close" title={t('shop.menu.reportItem')} />;
-  if (!user) return <GuestScreen header={header} />;
+  if (!user) return <GuestScreen feature="contributions" header={header} />;
   if (submittedItem) return <MenuItemResult item={submittedItem} onReportAnother={() => setSubmittedItem(null)} />;
   return (
     <ShopFormStates header={header} shopId={route.params.shopId}>

@@ -4,6 +4,7 @@ import { getArtworkCategory } from '../../components/artwork/artworkCategory';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
+import { joinDetails } from '../../i18n/textFormat';
 
 export function ReportedShopCard({ shop }: { shop: Shop }): ReactNode {
   return (
@@ -11,7 +12,7 @@ export function ReportedShopCard({ shop }: { shop: Shop }): ReactNode {
       <ListRow
         leading={<Thumbnail category={getArtworkCategory(shop.id)} photoId={shop.coverPhotoId} size={48} />}
         title={shop.name}
-        subtitle={[shop.street, shop.city].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([shop.street, shop.city])}
       />
     </ListCard>
   );

@@ -1,8 +1,7 @@
 import type { ShopListing } from '@drehpunkt/domain';
 import type { ReactNode } from 'react';
 import { useMenuItems, useShop } from '../../api/shops';
-import { Screen } from '../../components/layout/Screen';
-import { ErrorState } from '../../components/states/ErrorState';
+import { PendingScreen } from '../../components/states/PendingScreen';
 import { FormSkeleton } from './FormSkeleton';
 
 interface ShopFormStatesProps {
@@ -18,14 +17,5 @@ export function ShopFormStates({ header, shopId, children }: ShopFormStatesProps
   const menuQuery = useMenuItems(shopId);
   if (shopQuery.data && menuQuery.data) return children({ ...shopQuery.data, menuItems: menuQuery.data });
 
-  const error = shopQuery.error ?? menuQuery.error;
-  return (
-    <Screen header={header}>
-      {error ? (
-        <ErrorState error={error} onRetry={() => Promise.all([shopQuery.refetch(), menuQuery.refetch()])} />
-      ) : (
-        <FormSkeleton />
-      )}
-    </Screen>
-  );
+  return <PendingScreen header={header} queries={[shopQuery, menuQuery]} skeleton={<FormSkeleton />} />;
 }

@@ -7,21 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { useFeed } from '../../api/feed/useFeed';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
-import { FriendsGuestScreen } from '../../components/friends/FriendsGuestScreen';
+import { useIncomingRequestCount } from '../../components/friends/useIncomingRequestCount';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/states/EmptyState';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
 import { useStackNavigation } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
-import { useIncomingRequestCount } from '../friends/useIncomingRequestCount';
 import { FeedList } from './FeedList';
 import { FeedSkeleton } from './FeedSkeleton';
 
 export function FeedScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  if (!user) return <FriendsGuestScreen header={<TabHeader title={t('common.tabs.feed')} />} />;
+  if (!user) return <GuestScreen feature="friends" header={<TabHeader title={t('common.tabs.feed')} />} />;
 
   const hasFriends = user.friendIds.length > 0;
   return (

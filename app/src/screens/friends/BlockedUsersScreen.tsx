@@ -9,13 +9,13 @@ import { useCallableMutation } from '../../api/useCallableMutation';
 import { Avatar } from '../../components/artwork/Avatar';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/display/Banner';
-import { FriendsGuestScreen } from '../../components/friends/FriendsGuestScreen';
 import { ListRow } from '../../components/layout/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { showErrorToast, showToast } from '../../components/overlays/toastStore';
 import { EmptyState } from '../../components/states/EmptyState';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
 import { SkeletonRows } from '../../components/states/Skeleton';
 import { useFormatters } from '../../i18n/formatters';
@@ -27,7 +27,7 @@ export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const header = <StackHeader title={t('settings.blockedUsers')} />;
-  if (!user) return <FriendsGuestScreen header={header} />;
+  if (!user) return <GuestScreen feature="friends" header={header} />;
 
   return (
     <Screen header={header} isScrollable={false}>

@@ -6,7 +6,6 @@ import { useProfile } from '../../api/profiles';
 import { AchievementGrid } from '../../components/achievements/AchievementGrid';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
-import { FriendsGuestScreen } from '../../components/friends/FriendsGuestScreen';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -14,6 +13,7 @@ import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { TopShopList } from '../../components/profile/TopShopList';
 import { EmptyState } from '../../components/states/EmptyState';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
 import type { StackScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
@@ -25,7 +25,7 @@ export function FriendProfileScreen({ route, navigation }: StackScreenProps<'Fri
   const { t } = useTranslation();
   const user = useCurrentUser();
   const friendId = route.params.userId;
-  if (!user) return <FriendsGuestScreen header={<StackHeader />} />;
+  if (!user) return <GuestScreen feature="friends" header={<StackHeader />} />;
   if (user.friendIds.includes(friendId)) return <FriendProfile key={friendId} userId={user.id} friendId={friendId} />;
 
   return (

@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { SearchField } from '../../components/forms/SearchField';
-import { FriendsGuestScreen } from '../../components/friends/FriendsGuestScreen';
+import { useIncomingRequestCount } from '../../components/friends/useIncomingRequestCount';
 import { Column } from '../../components/layout/Column';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { useFormatters } from '../../i18n/formatters';
 import type { StackScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
@@ -17,7 +18,6 @@ import { SPACING } from '../../theme';
 import { Ranking } from './ranking/Ranking';
 import { RequestList } from './requests/RequestList';
 import { UserSearchResults } from './requests/UserSearchResults';
-import { useIncomingRequestCount } from './useIncomingRequestCount';
 import { useShareInvite } from './useShareInvite';
 
 const SECTIONS = ['ranking', 'requests'] as const;
@@ -26,7 +26,7 @@ type SectionName = (typeof SECTIONS)[number];
 export function FriendsScreen({ route, navigation }: StackScreenProps<'Friends'>): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  if (!user) return <FriendsGuestScreen header={<StackHeader title={t('friends.title')} />} />;
+  if (!user) return <GuestScreen feature="friends" header={<StackHeader title={t('friends.title')} />} />;
 
   // A deep link can replace the parameters on the mounted screen, with any text.
   const { handle = '', section } = route.params ?? {};

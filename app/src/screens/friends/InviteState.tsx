@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { formatHandle } from '../../components/profile/formatHandle';
 import { EmptyState, type EmptyStateProps } from '../../components/states/EmptyState';
+import { formatHandle } from '../../i18n/textFormat';
 import { useShareInvite } from './useShareInvite';
 
 interface InviteStateProps extends Pick<EmptyStateProps, 'icon' | 'title'> {

@@ -2,7 +2,7 @@ import type { UserSummary } from '@drehpunkt/domain';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/artwork/Avatar';
 import { ListRow } from '../../components/layout/ListRow';
-import { formatHandle } from '../../components/profile/formatHandle';
+import { formatHandle } from '../../i18n/textFormat';
 
 interface UserRowProps {
   user: UserSummary;

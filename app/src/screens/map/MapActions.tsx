@@ -1,4 +1,4 @@
-import { computeDistanceMeters, createBoundsAround, type ShopGrid } from '@drehpunkt/domain';
+import { createBoundsAround, type ShopGrid } from '@drehpunkt/domain';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -6,7 +6,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getMapCenter, moveCamera, setMapMode, showGermanyOnMap, useMapStore } from '../../catalog/mapStore';
+import { getMapCenter, getVisibleRadiusMeters, moveCamera, setMapMode, showGermanyOnMap } from '../../catalog/mapStore';
 import type { CatalogQuery } from '../../catalog/useCatalog';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
@@ -20,12 +20,10 @@ const ZOOM_OUT_FACTOR = 5;
 const MAX_ZOOM_OUT_RADIUS_METERS = 100_000;
 
 function zoomOut(): void {
-  const center = getMapCenter();
-  const edge = { lat: center.lat, lng: useMapStore.getState().visibleBounds.east };
-  const radiusMeters = computeDistanceMeters(center, edge) * ZOOM_OUT_FACTOR;
+  const radiusMeters = getVisibleRadiusMeters() * ZOOM_OUT_FACTOR;
   // An area this large without a shop lies abroad.
   if (radiusMeters > MAX_ZOOM_OUT_RADIUS_METERS) showGermanyOnMap();
-  else moveCamera(createBoundsAround(center, radiusMeters));
+  else moveCamera(createBoundsAround(getMapCenter(), radiusMeters));
 }
 
 const AddShopButton = memo(function AddShopButton(): ReactNode {

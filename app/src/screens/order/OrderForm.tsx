@@ -1,21 +1,10 @@
-import {
-  MEATS,
-  SALAD_INGREDIENTS,
-  SAUCES,
-  STANDARD_CATEGORIES,
-  TOPPINGS,
-  type StandardCategory,
-} from '@drehpunkt/domain';
+import { MEATS, SALAD_INGREDIENTS, SAUCES, TOPPINGS } from '@drehpunkt/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCachedShop } from '../../catalog/cachedShops';
-import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { CheckboxChips, RadioChips } from '../../components/controls/ChipGroups';
-import { Touchable } from '../../components/controls/Touchable';
-import { AppText } from '../../components/display/AppText';
+import { DishTiles } from '../../components/forms/DishTiles';
 import { Field } from '../../components/forms/Field';
-import { Row } from '../../components/layout/Row';
-import { createStylesHook, RADII, SPACING } from '../../theme';
 import { updateOrder, useOrderStore } from './orderStore';
 
 export function OrderForm({ shopId }: { shopId: string }): ReactNode {
@@ -27,11 +16,11 @@ export function OrderForm({ shopId }: { shopId: string }): ReactNode {
 
   return (
     <>
-      <Row role="radiogroup" gap="sm" align="stretch">
-        {STANDARD_CATEGORIES.map((category) => (
-          <DishOption key={category} category={category} isSelected={category === order.category} />
-        ))}
-      </Row>
+      <DishTiles
+        label={t('facts.price.dish')}
+        value={order.category}
+        onChange={(category) => updateOrder({ category })}
+      />
       <Field label={t('common.groups.meats')}>
         <RadioChips
           options={MEATS}
@@ -67,35 +56,3 @@ export function OrderForm({ shopId }: { shopId: string }): ReactNode {
     </>
   );
 }
-
-function DishOption({ category, isSelected }: { category: StandardCategory; isSelected: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => updateOrder({ category })}
-      style={[styles.dish, isSelected && styles.selectedDish]}
-    >
-      <Thumbnail category={category} size={52} />
-      <AppText variant="captionStrong" color={isSelected ? 'textInverse' : 'textSecondary'} isCentered>
-        {t(`common.categories.${category}`)}
-      </AppText>
-    </Touchable>
-  );
-}
-
-const useStyles = createStylesHook(({ colors }) => ({
-  dish: {
-    flex: 1,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selectedDish: { borderColor: colors.surfaceInverse, backgroundColor: colors.surfaceInverse },
-}));

@@ -1,18 +1,17 @@
 import type { Claim, Shop } from '@drehpunkt/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import Store from 'lucide-react-native/icons/store';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshOwnedShop, useOwnShopClaims } from '../../api/owner';
 import { useShop } from '../../api/shops';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { GuestState } from '../../components/states/GuestState';
+import { GuestScreen } from '../../components/states/GuestScreen';
+import { PendingScreen } from '../../components/states/PendingScreen';
 import type { StackScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { ClaimForm } from './claim/ClaimForm';
 import { ClaimStatus, type ClaimStatusName } from './claim/ClaimStatus';
-import { PendingScreen } from './PendingScreen';
 
 export function ClaimShopScreen({ route }: StackScreenProps<'ClaimShop'>): ReactNode {
   const { t } = useTranslation();
@@ -20,11 +19,7 @@ export function ClaimShopScreen({ route }: StackScreenProps<'ClaimShop'>): React
   const header = <StackHeader title={t('shop.actions.claim')} dismissal="close" />;
   if (user) return <UserClaim shopId={route.params.shopId} userId={user.id} header={header} />;
 
-  return (
-    <Screen header={header}>
-      <GuestState artwork="plate" icon={Store} title={t('owner.guest.title')} message={t('owner.guest.message')} />
-    </Screen>
-  );
+  return <GuestScreen feature="owner" header={header} />;
 }
 
 /** Returns `null` if the user can claim the shop. An approved claim proves nothing, since ownership can be revoked. */

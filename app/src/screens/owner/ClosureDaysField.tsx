@@ -7,12 +7,12 @@ import { useNow } from '../../catalog/useNow';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
 import { AppText } from '../../components/display/AppText';
+import { type SheetVisibility, useFormSheet } from '../../components/forms/useFormSheet';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useFormatters } from '../../i18n/formatters';
 import { DateRangeFields, type DateRange } from './DateRangeFields';
-import { useFormSheet, type SheetVisibility } from './FormSheet';
 
 interface ClosureDaysFieldProps {
   value: string[];

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useShop } from '../../api/shops';
 import { AppText } from '../../components/display/AppText';
+import { useFormExit } from '../../components/forms/useFormExit';
 import { Screen } from '../../components/layout/Screen';
 import { FactsEditor } from '../../components/shops/FactsEditor';
+import { PendingScreen } from '../../components/states/PendingScreen';
 import type { StackScreenProps } from '../../routes';
 import { OwnerGuard, type OwnedShopProps } from './OwnerGuard';
-import { PendingScreen } from './PendingScreen';
 import { SubmitControls } from './SubmitControls';
-import { useFormExit } from './useFormExit';
 import { useOwnerMutation } from './useOwnerMutation';
 
 const formSchema = object({ facts: shopFactsSchema });

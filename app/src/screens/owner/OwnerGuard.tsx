@@ -8,7 +8,7 @@ import { Button } from '../../components/controls/Button';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
-import { GuestState } from '../../components/states/GuestState';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
 import { SkeletonRows } from '../../components/states/Skeleton';
 import { useStackNavigation } from '../../routes';
@@ -29,16 +29,11 @@ interface OwnerGuardProps {
 
 /** Renders `children` for the shop's owner, and a screen that explains the refusal for everyone else. */
 export function OwnerGuard({ title, ...props }: OwnerGuardProps): ReactNode {
-  const { t } = useTranslation();
   const user = useCurrentUser();
   const header = <StackHeader title={title} />;
   if (user) return <OwnershipCheck {...props} userId={user.id} header={header} />;
 
-  return (
-    <Screen header={header}>
-      <GuestState artwork="plate" icon={Store} title={t('owner.guest.title')} message={t('owner.guest.message')} />
-    </Screen>
-  );
+  return <GuestScreen feature="owner" header={header} />;
 }
 
 interface OwnershipCheckProps extends Omit<OwnerGuardProps, 'title'> {
@@ -52,9 +47,12 @@ function OwnershipCheck({ shopId, userId, header, children }: OwnershipCheckProp
   const shop = shopId ? ownedShops.find(({ id }) => id === shopId) : ownedShops[0];
   if (shop) return children({ shop, ownerId: userId, header }, ownedShops);
 
+  // A cached list can predate the approval of the user's claim, so only a fresh one justifies the refusal.
+  const freshQuery = { ...query, data: query.isFetchedAfterMount ? query.data : undefined };
+
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      <QueryStates query={query} skeleton={<SkeletonRows />} emptyState={<NonOwnerState />}>
+      <QueryStates query={freshQuery} skeleton={<SkeletonRows />} emptyState={<NonOwnerState />}>
         {() => <NonOwnerState />}
       </QueryStates>
     </Screen>

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { useShop } from '../../api/shops';
 import { useNow } from '../../catalog/useNow';
 import { AppText } from '../../components/display/AppText';
+import { useFormExit } from '../../components/forms/useFormExit';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { HoursEditor } from '../../components/shops/HoursEditor';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
+import { PendingScreen } from '../../components/states/PendingScreen';
 import type { StackScreenProps } from '../../routes';
 import { ClosureDaysField } from './ClosureDaysField';
 import { OwnerGuard, type OwnedShopProps } from './OwnerGuard';
-import { PendingScreen } from './PendingScreen';
 import { SubmitControls } from './SubmitControls';
-import { useFormExit } from './useFormExit';
 import { useOwnerMutation } from './useOwnerMutation';
 
 export function OwnerHoursScreen({ route }: StackScreenProps<'OwnerHours'>): ReactNode {

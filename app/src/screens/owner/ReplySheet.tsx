@@ -5,10 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Stars } from '../../components/display/Stars';
 import { UserText } from '../../components/display/UserText';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { FormTextField } from '../../components/forms/FormTextField';
+import type { SheetVisibility } from '../../components/forms/useFormSheet';
 import { Card } from '../../components/layout/Card';
 import { confirmDeletion } from './confirmDeletion';
-import { FormSheet, type SheetVisibility } from './FormSheet';
 import { SubmitControls } from './SubmitControls';
 import { useOwnerMutation } from './useOwnerMutation';
 

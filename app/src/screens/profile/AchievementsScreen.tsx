@@ -9,16 +9,16 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
 import { Skeleton } from '../../components/states/Skeleton';
 import { useCurrentUser } from '../../session/sessionStore';
-import { GuestProfile } from './ProfileStates';
 
 export function AchievementsScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const header = <StackHeader title={t('achievements.title')} />;
-  if (!user) return <GuestProfile header={header} />;
+  if (!user) return <GuestScreen feature="profile" header={header} />;
 
   return (
     <Screen header={header}>

@@ -1,6 +1,5 @@
 import { updateProfileSchema, type User } from '@drehpunkt/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,30 +7,28 @@ import { useCallableMutation } from '../../api/useCallableMutation';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
 import { Field } from '../../components/forms/Field';
-import { FormTextField } from '../../components/forms/FormTextField';
-import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
+import { useFormExit } from '../../components/forms/useFormExit';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { showToast } from '../../components/overlays/toastStore';
 import { usePhotoUpload } from '../../components/photos/usePhotoUpload';
-import { formatHandle } from '../../components/profile/formatHandle';
+import { DisplayNameField } from '../../components/profile/DisplayNameField';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
-import { useStackNavigation } from '../../routes';
+import { GuestScreen } from '../../components/states/GuestScreen';
+import { formatHandle } from '../../i18n/textFormat';
 import { useCurrentUser } from '../../session/sessionStore';
 import { AvatarField } from './AvatarField';
-import { GuestProfile } from './ProfileStates';
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const header = <StackHeader title={t('profile.edit.title')} />;
 
-  return user ? <ProfileForm user={user} header={header} /> : <GuestProfile header={header} />;
+  return user ? <ProfileForm user={user} header={header} /> : <GuestScreen feature="profile" header={header} />;
 }
 
 function ProfileForm({ user, header }: { user: User; header: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const update = useCallableMutation('updateProfile');
   const upload = usePhotoUpload('avatar');
   const { control, handleSubmit, formState } = useForm({
@@ -39,12 +36,11 @@ function ProfileForm({ user, header }: { user: User; header: ReactNode }): React
     defaultValues: { displayName: user.displayName, avatarPhotoId: user.avatarPhotoId },
   });
   const storedAvatar = useController({ control, name: 'avatarPhotoId' }).field;
-  const { allowExit } = useDiscardConfirmation(formState.isDirty || upload.photo !== null);
+  const exitForm = useFormExit(formState.isDirty || upload.photo !== null);
 
   function handleSuccess(): void {
     showToast(t('profile.edit.saved'));
-    allowExit();
-    navigation.goBack();
+    exitForm();
   }
 
   const submitForm = handleSubmit(({ displayName, avatarPhotoId }) => {
@@ -67,14 +63,7 @@ function ProfileForm({ user, header }: { user: User; header: ReactNode }): React
         upload={upload}
         onRemoveStoredPhoto={() => storedAvatar.onChange(null)}
       />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('auth.account.displayName')}
-        hint={t('auth.account.displayNameHint')}
-        icon={UserRound}
-        autoComplete="given-name"
-      />
+      <DisplayNameField control={control} name="displayName" />
       <ErrorBanner error={update.error} />
       <Field label={t('auth.account.handle')} hint={t('profile.edit.handleHint')}>
         <AppText variant="bodyStrong">{formatHandle(user.handle)}</AppText>

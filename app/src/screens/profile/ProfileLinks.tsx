@@ -8,10 +8,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnedShops } from '../../api/ownedShops';
+import { useIncomingRequestCount } from '../../components/friends/useIncomingRequestCount';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { useStackNavigation } from '../../routes';
-import { useIncomingRequestCount } from '../friends/useIncomingRequestCount';
 
 /** Renders nothing unless the user owns a shop or is a moderator. */
 export function RoleLinks({ user }: { user: User }): ReactNode {

@@ -17,16 +17,17 @@ import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { ProfileTotals } from '../../components/profile/ProfileTotals';
 import { TopShopList } from '../../components/profile/TopShopList';
 import { WeeklyVisitsCard } from '../../components/profile/WeeklyVisitsCard';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
 import { useStackNavigation } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { useQueuedVisits } from '../../sync/useVisitQueue';
 import { SPACING } from '../../theme';
-import { ModerationNotices } from '../admin/ModerationNotices';
 import { AchievementPreview } from './AchievementPreview';
 import { ConnectionBanner } from './ConnectionBanner';
+import { ModerationNotices } from './ModerationNotices';
+import { NoVisitsState } from './NoVisitsState';
 import { ActivityLinks, RoleLinks } from './ProfileLinks';
-import { GuestProfile, NoVisitsState } from './ProfileStates';
 import { QueuedVisits, RecentVisits } from './RecentVisits';
 
 export function ProfileScreen(): ReactNode {
@@ -39,7 +40,7 @@ export function ProfileScreen(): ReactNode {
       <SettingsButton />
     </TabHeader>
   );
-  return <GuestProfile header={header} />;
+  return <GuestScreen feature="profile" header={header} />;
 }
 
 function UserProfile({ user }: { user: User }): ReactNode {

@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { NextPageFooter } from '../../components/states/NextPageFooter';
 import { QueryStates } from '../../components/states/QueryStates';
 import { SkeletonRows } from '../../components/states/Skeleton';
@@ -15,14 +16,14 @@ import { useQueuedVisits } from '../../sync/useVisitQueue';
 import { SPACING } from '../../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { listHistoryItems, type HistoryItem } from './historyItems';
-import { GuestProfile, NoVisitsState } from './ProfileStates';
+import { NoVisitsState } from './NoVisitsState';
 import { QueuedVisitCard, StoredVisitCard } from './VisitCards';
 
 export function VisitHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const header = <StackHeader title={t('profile.history.title')} />;
-  if (!user) return <GuestProfile header={header} />;
+  if (!user) return <GuestScreen feature="profile" header={header} />;
 
   return (
     <Screen header={header} isScrollable={false}>

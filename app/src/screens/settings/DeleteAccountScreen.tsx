@@ -4,8 +4,8 @@ import { AppText } from '../../components/display/AppText';
 import { Column } from '../../components/layout/Column';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { useCurrentUser } from '../../session/sessionStore';
-import { GuestProfile } from '../profile/ProfileStates';
 import { DeleteAccountForm } from './DeleteAccountForm';
 import { DeletionSummary } from './DeletionSummary';
 import { useAccountDeletion } from './useAccountDeletion';
@@ -16,7 +16,7 @@ export function DeleteAccountScreen(): ReactNode {
   const deletion = useAccountDeletion();
   const header = <StackHeader title={t('settings.deleteAccount')} />;
 
-  if (!user && !deletion.isDeleting) return <GuestProfile header={header} />;
+  if (!user && !deletion.isDeleting) return <GuestScreen feature="profile" header={header} />;
   return (
     <Screen header={header} footer={<DeleteAccountForm deletion={deletion} />}>
       <Column gap="xs">

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
+import { useFormSheet } from '../../components/forms/useFormSheet';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { useRequireSignIn } from '../../session/useRequireSignIn';
-import { useFormSheet } from '../owner/FormSheet';
 import { PriceSheet } from './PriceSheet';
 
 export function MissingPriceCard({ shop }: { shop: ShopSummary }): ReactNode {

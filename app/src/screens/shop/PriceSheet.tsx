@@ -11,20 +11,21 @@ import {
 } from '@drehpunkt/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string, type InferType } from 'yup';
 import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
 import { AppText } from '../../components/display/AppText';
 import { confirmUnusualPrice } from '../../components/forms/confirmUnusualPrice';
+import { FormDishChips } from '../../components/forms/FormDishChips';
 import { FormPriceField } from '../../components/forms/FormPriceField';
-import { FormRadioChips } from '../../components/forms/FormRadioChips';
+import { FormSheet } from '../../components/forms/FormSheet';
+import type { SheetVisibility } from '../../components/forms/useFormSheet';
 import { Column } from '../../components/layout/Column';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useOpenIssueReport } from '../../components/shops/useOpenIssueReport';
 import { useFormatters } from '../../i18n/formatters';
-import { FormSheet, type SheetVisibility } from '../owner/FormSheet';
 import { usePriceReport } from './usePriceReport';
 
 const formSchema = object({
@@ -78,7 +79,9 @@ export function PriceSheet({ shop, menuItem, ...visibility }: PriceSheetProps): 
   );
   return (
     <FormSheet {...visibility} title={title} hasChanges={Boolean(formState.dirtyFields.price)} footer={footer}>
-      {!menuItem && <DishFields control={control} />}
+      {!menuItem && (
+        <FormDishChips control={control} categoryName="category" meatName="meat" categories={STANDARD_CATEGORIES} />
+      )}
       <FormPriceField control={control} name="price" label={t('facts.price.label')} />
       {formState.errors.price?.message === 'price-outlier' && (
         <Column>
@@ -89,27 +92,5 @@ export function PriceSheet({ shop, menuItem, ...visibility }: PriceSheetProps): 
         </Column>
       )}
     </FormSheet>
-  );
-}
-
-function DishFields({ control }: { control: Control<FormValues> }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <FormRadioChips
-        control={control}
-        name="category"
-        label={t('facts.price.dish')}
-        options={STANDARD_CATEGORIES}
-        getLabel={(option) => t(`common.categories.${option}`)}
-      />
-      <FormRadioChips
-        control={control}
-        name="meat"
-        label={t('common.groups.meats')}
-        options={MEATS}
-        getLabel={(option) => t(`common.meats.${option}`)}
-      />
-    </>
   );
 }

@@ -13,8 +13,8 @@ import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { Section } from '../../components/layout/Section';
 import { AMENITY_ICONS } from '../../components/shops/amenityIcons';
+import { formatAddress } from '../../i18n/textFormat';
 import { AddFactButton } from './AddFactButton';
-import { formatAddress } from './formatAddress';
 import type { ShopDetail } from './useShopDetail';
 
 export function ShopFacts({ detail }: { detail: ShopDetail }): ReactNode {

@@ -8,7 +8,7 @@ import { Tag } from '../../components/display/Tag';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { useFormatters } from '../../i18n/formatters';
-import { formatAddress } from './formatAddress';
+import { formatAddress } from '../../i18n/textFormat';
 import { TodayHours } from './TodayHours';
 import type { ShopDetail } from './useShopDetail';
 

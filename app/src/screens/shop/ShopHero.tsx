@@ -9,7 +9,7 @@ import { DishArtwork, TINT_BY_CATEGORY } from '../../components/artwork/DishArtw
 import { PhotoFill } from '../../components/artwork/PhotoFill';
 import { Touchable } from '../../components/controls/Touchable';
 import { Tag } from '../../components/display/Tag';
-import { PhotoViewer } from '../../components/photos/PhotoViewer';
+import { usePhotoViewer } from '../../components/photos/usePhotoViewer';
 import { useOpenIssueReport } from '../../components/shops/useOpenIssueReport';
 import { RADII, SPACING } from '../../theme';
 
@@ -40,7 +40,10 @@ function HeroPhotos({ photoIds, height }: { photoIds: string[]; height: number }
   const { width } = useWindowDimensions();
   const openIssueReport = useOpenIssueReport();
   const [visibleIndex, setVisibleIndex] = useState(0);
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const { openViewer, viewer } = usePhotoViewer({
+    photoIds,
+    onReport: (photoId) => openIssueReport({ kind: 'photo', photoId }),
+  });
 
   const updateVisibleIndex = useCallback(({ viewableItems }: { viewableItems: ViewToken<string>[] }) => {
     setVisibleIndex((index) => viewableItems[0]?.index ?? index);
@@ -61,7 +64,7 @@ function HeroPhotos({ photoIds, height }: { photoIds: string[]; height: number }
         renderItem={({ item: photoId, index }) => (
           <Touchable
             aria-label={t('shop.photos.open', { number: index + 1 })}
-            onPress={() => setViewerIndex(index)}
+            onPress={() => openViewer(index)}
             style={{ width, height }}
           >
             <PhotoFill photoId={photoId} size="full" />
@@ -73,14 +76,7 @@ function HeroPhotos({ photoIds, height }: { photoIds: string[]; height: number }
       <View style={styles.counter}>
         <Tag icon={Images} label={`${visibleIndex + 1} / ${photoIds.length}`} />
       </View>
-      {viewerIndex !== null && (
-        <PhotoViewer
-          photoIds={photoIds}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
-          onReport={(photoId) => openIssueReport({ kind: 'photo', photoId })}
-        />
-      )}
+      {viewer}
     </View>
   );
 }

@@ -14,10 +14,10 @@ import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { showErrorToast } from '../../components/overlays/toastStore';
 import { WatchButton } from '../../components/shops/WatchButton';
+import { formatAddress } from '../../i18n/textFormat';
 import { useStackNavigation } from '../../routes';
 import { useServices } from '../../services/appServices';
 import { createStylesHook, DURATIONS_MS, SPACING } from '../../theme';
-import { formatAddress } from './formatAddress';
 import type { ShopDetail } from './useShopDetail';
 
 const FADE_TRANSITION = { transitionProperty: 'opacity', transitionDuration: DURATIONS_MS.panel } as const;

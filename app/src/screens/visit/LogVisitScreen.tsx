@@ -1,6 +1,5 @@
 import type { ShopSummary } from '@drehpunkt/domain';
 import { randomUUID } from 'expo-crypto';
-import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { Button } from '../../components/controls/Button';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
-import { GuestState } from '../../components/states/GuestState';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { useStackNavigation, type StackScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import type { VisitDetails } from '../../sync/queuedVisit';
@@ -30,13 +29,7 @@ export function LogVisitScreen({ route, navigation }: StackScreenProps<'LogVisit
   const shop = useVisitShop(shopId);
   const header = <StackHeader title={shop?.name} dismissal="close" />;
 
-  if (!user) {
-    return (
-      <Screen header={header}>
-        <GuestState artwork="doner" icon={Star} title={t('visit.guest.title')} message={t('visit.guest.message')} />
-      </Screen>
-    );
-  }
+  if (!user) return <GuestScreen feature="visit" header={header} />;
   if (shopQuery.data?.shop.ownerId === user.id) {
     return (
       <Screen header={header}>

@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/states/EmptyState';
-import { GuestState } from '../../components/states/GuestState';
+import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
 import { SkeletonRows } from '../../components/states/Skeleton';
 import type { TabScreenProps } from '../../routes';
@@ -25,16 +25,7 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>): Re
   const user = useCurrentUser();
   if (user) return <UserWatchlist userId={user.id} onOpenMap={() => navigation.navigate('Map')} />;
 
-  return (
-    <Screen header={<TabHeader title={t('common.tabs.watchlist')} />}>
-      <GuestState
-        artwork="durum"
-        icon={Bookmark}
-        title={t('watchlist.guest.title')}
-        message={t('watchlist.guest.message')}
-      />
-    </Screen>
-  );
+  return <GuestScreen feature="watchlist" header={<TabHeader title={t('common.tabs.watchlist')} />} />;
 }
 
 function UserWatchlist({ userId, onOpenMap }: { userId: string; onOpenMap: () => void }): ReactNode {

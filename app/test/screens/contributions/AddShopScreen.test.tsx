@@ -2,6 +2,7 @@ import { AppError, createBoundsAround, GERMANY_BOUNDS } from '@drehpunkt/domain'
 import { createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTimers, renderApp } from '../../support/renderApp';
+import { pressButtons } from '../../support/userActions';
 
 const POSITION = { lat: 52.4988, lng: 13.4185 };
 
@@ -14,10 +15,7 @@ async function renderAddShop({ submitShop = jest.fn(), ...options } = {}) {
     ...options,
   });
 
-  async function pressButton(name) {
-    await app.user.press(await screen.findByRole('button', { name }));
-    await advanceTimers();
-  }
+  const pressButton = (name) => pressButtons(app.user, name);
 
   async function enterName() {
     await pressButton('The shop is here');

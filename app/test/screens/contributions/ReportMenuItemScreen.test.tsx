@@ -1,5 +1,7 @@
 import { AppError } from '@drehpunkt/domain';
+import { createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeBackend } from '../../support/fakeBackend';
 import { renderShopForm } from './renderShopForm';
 
 const ROUTE = { route: 'ReportMenuItem', params: { shopId: 'shop-1' } };
@@ -55,6 +57,18 @@ it.each([
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Dish name')).toHaveDisplayValue('Lahmacun');
+});
+
+it('loads the shop and its menu with one retry', async () => {
+  const documents = { 'users/alice': createUserFixture(), 'shops/shop-1': createShopFixture() };
+  const backend = createFakeBackend({ userId: 'alice', documents });
+  backend.getDocument.mockRejectedValueOnce(new AppError('offline', 'No response'));
+  backend.getDocuments.mockRejectedValueOnce(new AppError('offline', 'No response'));
+  const { pressButton } = await renderShopForm({ ...ROUTE, services: { backend } });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Dish name')).toBeOnTheScreen();
 });
 
 it('says so if the shop no longer exists', async () => {

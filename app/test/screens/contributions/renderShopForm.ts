@@ -1,7 +1,7 @@
 import { createStandardMenuItem } from '@drehpunkt/domain';
 import { createHoursFixture, createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
-import { screen } from '@testing-library/react-native';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { pressControl } from '../../support/userActions';
 
 export const FRIDAY_HOURS = { weekday: 4, opens: '11:00', closes: '02:00' };
 
@@ -16,14 +16,9 @@ const DOCUMENTS = {
 export async function renderShopForm(options) {
   const app = await renderApp({ currentUser: createUserFixture(), documents: DOCUMENTS, ...options });
 
-  async function pressControl(role, name) {
-    await app.user.press(await screen.findByRole(role, { name }));
-    await advanceTimers();
-  }
-
   return {
     ...app,
-    pressButton: (name) => pressControl('button', name),
-    selectRadio: (name) => pressControl('radio', name),
+    pressButton: (name) => pressControl(app.user, 'button', name),
+    selectRadio: (name) => pressControl(app.user, 'radio', name),
   };
 }

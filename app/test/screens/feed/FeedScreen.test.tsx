@@ -2,7 +2,8 @@ import { AppError } from '@drehpunkt/domain';
 import { createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
 import { act, screen } from '@testing-library/react-native';
 import { where } from 'firebase/firestore';
-import { createProfileDocument, createRequestDocument, currentUser, pressButtons } from '../friends/friendFixtures';
+import { pressButtons } from '../../support/userActions';
+import { createProfileDocument, createRequestDocument, currentUser } from '../friends/friendFixtures';
 
 // Hermes lacks both, so this file loads the app without them.
 delete Intl.PluralRules;

@@ -1,6 +1,5 @@
 import { createEmptyProfile, createFriendRequest } from '@drehpunkt/domain';
 import { createUserFixture, NOW } from '@drehpunkt/domain/test/fixtures';
-import { screen } from '@testing-library/react-native';
 
 export const currentUser = createUserFixture({ id: 'alice', friendIds: ['bob'] });
 
@@ -17,8 +16,4 @@ export function createRequestDocument(requesterId, addresseeId) {
     NOW,
   );
   return { [`friendships/${request.id}`]: request };
-}
-
-export async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
 }

@@ -1,7 +1,8 @@
 import { AppError } from '@drehpunkt/domain';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../support/renderApp';
-import { createProfileDocument, createRequestDocument, currentUser, pressButtons } from './friendFixtures';
+import { pressButtons } from '../../support/userActions';
+import { createProfileDocument, createRequestDocument, currentUser } from './friendFixtures';
 
 const PROFILES = { ...createProfileDocument('Alice'), ...createProfileDocument('Bob') };
 

@@ -7,6 +7,7 @@ import { createFakePhotoServices } from '../../support/fakePhotoServices';
 import { createFakePushServices } from '../../support/fakePushServices';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 import { storeQueuedVisit } from '../../support/storeQueuedVisit';
+import { pressButtons } from '../../support/userActions';
 import { currentUser } from '../profile/profileFixtures';
 
 function renderSettings(options = {}) {
@@ -96,11 +97,6 @@ describe('notifications', () => {
 describe('sign-out', () => {
   async function readDeviceStorage() {
     return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-  }
-
-  async function pressButtons(user, ...names) {
-    for (const name of names) await user.press(await screen.findByRole('button', { name }));
-    await advanceTimers();
   }
 
   it('erases the user, their watchlist and their searches from the device', async () => {

@@ -1,7 +1,8 @@
 import { createReview } from '@drehpunkt/domain';
 import { createVisitFixture } from '@drehpunkt/domain/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { createProfileDocument, currentUser, pressButtons } from '../friends/friendFixtures';
+import { pressButtons } from '../../support/userActions';
+import { createProfileDocument, currentUser } from '../friends/friendFixtures';
 import { renderShopDetail } from './renderShopDetail';
 
 const VISIT = createVisitFixture({ userId: 'bob' });

@@ -1,7 +1,7 @@
 import { AppError } from '@drehpunkt/domain';
 import { createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { advanceTimers } from '../../support/renderApp';
+import { pressButtons } from '../../support/userActions';
 import { COMMUNITY_PRICE, createMenuDocuments, renderShopDetail } from './renderShopDetail';
 
 const currentUser = createUserFixture();
@@ -16,14 +16,9 @@ function renderPricedShop(callables, shop = {}) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
 async function submitPrice(user, text) {
   await user.paste(screen.getByLabelText('Price'), text);
-  await pressButton(user, 'Save price');
+  await pressButtons(user, 'Save price');
 }
 
 describe('prices', () => {
@@ -31,7 +26,7 @@ describe('prices', () => {
     const reportPrice = jest.fn();
     const { user } = await renderPricedShop({ reportPrice });
 
-    await pressButton(user, 'Yes');
+    await pressButtons(user, 'Yes');
 
     expect(reportPrice).toHaveBeenCalledWith({ shopId: 'shop-1', menuItemId: 'doner-veal', priceCents: 750 });
   });
@@ -47,7 +42,7 @@ describe('prices', () => {
     const reportPrice = jest.fn();
     const { user } = await renderPricedShop({ reportPrice });
 
-    await pressButton(user, 'New price');
+    await pressButtons(user, 'New price');
     await submitPrice(user, '8,5');
 
     expect(reportPrice).toHaveBeenCalledWith({ shopId: 'shop-1', menuItemId: 'doner-veal', priceCents: 850 });
@@ -60,7 +55,7 @@ describe('prices', () => {
   ])('refuses the price %j with a message', async (text, expected) => {
     const { user } = await renderPricedShop({});
 
-    await pressButton(user, 'New price');
+    await pressButtons(user, 'New price');
     await submitPrice(user, text);
 
     expect(screen.getByText(expected)).toBeVisible();
@@ -69,7 +64,7 @@ describe('prices', () => {
   it('keeps the typed price when the request fails', async () => {
     const { user } = await renderPricedShop({ reportPrice: () => Promise.reject(new AppError('offline', 'offline')) });
 
-    await pressButton(user, 'New price');
+    await pressButtons(user, 'New price');
     await submitPrice(user, '8');
 
     expect(screen.getByText(/You're offline/)).toBeVisible();
@@ -78,10 +73,10 @@ describe('prices', () => {
 
   it('asks before it discards a typed price', async () => {
     const { user } = await renderPricedShop({});
-    await pressButton(user, 'New price');
+    await pressButtons(user, 'New price');
     await user.paste(screen.getByLabelText('Price'), '8');
 
-    await pressButton(user, 'Close');
+    await pressButtons(user, 'Close');
 
     expect(screen.getByText('Discard your changes?', { includeHiddenElements: true })).toBeOnTheScreen();
   });
@@ -90,7 +85,7 @@ describe('prices', () => {
     const reportPrice = jest.fn();
     const { user } = await renderShopDetail({ currentUser, callables: { reportPrice } });
 
-    await pressButton(user, 'Add the price');
+    await pressButtons(user, 'Add the price');
     await user.press(screen.getByRole('radio', { name: 'Chicken' }));
     await submitPrice(user, '7');
 
@@ -101,7 +96,7 @@ describe('prices', () => {
     const reportPrice = jest.fn();
     const { user } = await renderShopDetail({ currentUser, callables: { reportPrice } });
 
-    await pressButton(user, 'Add the price');
+    await pressButtons(user, 'Add the price');
     await user.press(screen.getByRole('radio', { name: 'Chicken' }));
     await submitPrice(user, '0,75');
 
@@ -116,7 +111,7 @@ describe('fact questions', () => {
     const submitFactVote = jest.fn();
     const { user } = await renderShopDetail({ currentUser, callables: { submitFactVote } });
 
-    await pressButton(user, 'No');
+    await pressButtons(user, 'No');
 
     expect(submitFactVote).toHaveBeenCalledWith({ shopId: 'shop-1', answers: { halal: false } });
   });
@@ -126,7 +121,7 @@ describe('fact questions', () => {
     const { user } = await renderShopDetail({ currentUser, shop: KNOWN_AMENITIES, callables: { submitFactVote } });
 
     await user.press(screen.getByRole('checkbox', { name: 'Herb' }));
-    await pressButton(user, 'Send');
+    await pressButtons(user, 'Send');
 
     expect(submitFactVote).toHaveBeenCalledWith({ shopId: 'shop-1', answers: { sauces: ['herb'] } });
   });
@@ -134,7 +129,7 @@ describe('fact questions', () => {
   it('ends after three questions, skipped ones included', async () => {
     const { user } = await renderShopDetail({ currentUser, callables: { submitFactVote: jest.fn() } });
 
-    for (const name of ['Skip', 'Yes', 'Skip']) await pressButton(user, name);
+    for (const name of ['Skip', 'Yes', 'Skip']) await pressButtons(user, name);
 
     expect(screen.getByText('Thanks for your help!')).toBeVisible();
   });
@@ -143,7 +138,7 @@ describe('fact questions', () => {
     const submitFactVote = () => Promise.reject(new AppError('offline', 'offline'));
     const { user } = await renderShopDetail({ currentUser, callables: { submitFactVote } });
 
-    await pressButton(user, 'Yes');
+    await pressButtons(user, 'Yes');
 
     expect(screen.getByText(/You're offline/)).toBeVisible();
     expect(screen.getByText('Is the meat here halal?')).toBeVisible();

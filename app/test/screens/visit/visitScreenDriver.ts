@@ -1,6 +1,7 @@
 import { createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { pressControl } from '../../support/userActions';
 
 export const PLAIN_RESPONSE = { earnedAchievementCodes: [], isPriceRefused: false };
 
@@ -24,17 +25,12 @@ export async function renderVisitScreen({ shop = {}, documents = {}, callables =
     ...options,
   });
 
-  async function pressControl(role, name) {
-    await app.user.press(await screen.findByRole(role, { name }));
-    await advanceTimers();
-  }
-
   function pressButton(name) {
-    return pressControl('button', name);
+    return pressControl(app.user, 'button', name);
   }
 
   function selectOption(name) {
-    return pressControl('radio', name);
+    return pressControl(app.user, 'radio', name);
   }
 
   return {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useModeratedContent } from '../../../api/moderation';
 import { Tag } from '../../../components/display/Tag';
 import { UserText } from '../../../components/display/UserText';
+import { InsetPanel } from '../../../components/layout/InsetPanel';
 import { Row } from '../../../components/layout/Row';
-import { InsetPanel } from '../InsetPanel';
+import { InlineQueryStates } from '../../../components/states/InlineQueryStates';
 import { SignedPhotoButton } from '../SignedPhotoButton';
-import { InlineQueryStates } from '../InlineQueryStates';
 import { QueueCard, type QueueCardProps } from './QueueCard';
 
 export function ClaimCard(props: QueueCardProps<Claim & { kind: 'claim' }>): ReactNode {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useQueueCount } from '../../../api/moderation';
 import { Chip } from '../../../components/controls/Chip';
+import { ChipScrollView } from '../../../components/controls/ChipScrollView';
 import { Row } from '../../../components/layout/Row';
 import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING } from '../../../theme';
-import { ChipScrollView } from '../../map/filters/ChipScrollView';
 
 interface KindChipsProps {
   selectedKind: QueueKind;

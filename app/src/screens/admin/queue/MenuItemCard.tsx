@@ -5,10 +5,10 @@ import { useMenuItems } from '../../../api/shops';
 import { Thumbnail } from '../../../components/artwork/Thumbnail';
 import { AppText } from '../../../components/display/AppText';
 import { Column } from '../../../components/layout/Column';
+import { InsetPanel } from '../../../components/layout/InsetPanel';
 import { Row } from '../../../components/layout/Row';
+import { InlineQueryStates } from '../../../components/states/InlineQueryStates';
 import { useFormatters } from '../../../i18n/formatters';
-import { InlineQueryStates } from '../InlineQueryStates';
-import { InsetPanel } from '../InsetPanel';
 import { QueueCard, type QueueCardProps } from './QueueCard';
 
 export function MenuItemCard(props: QueueCardProps<MenuItemSubmission>): ReactNode {

@@ -7,9 +7,9 @@ import { useNearbyShops } from '../../../api/nearbyShops';
 import { useShop } from '../../../api/shops';
 import { CorrectionText } from '../../../components/contributions/CorrectionText';
 import { Banner } from '../../../components/display/Banner';
+import { InsetPanel } from '../../../components/layout/InsetPanel';
+import { InlineQueryStates } from '../../../components/states/InlineQueryStates';
 import { useFormatters } from '../../../i18n/formatters';
-import { InlineQueryStates } from '../InlineQueryStates';
-import { InsetPanel } from '../InsetPanel';
 import { NEARBY_RADIUS_METERS, PositionMap } from './PositionMap';
 import { QueueCard, type QueueCardProps } from './QueueCard';
 

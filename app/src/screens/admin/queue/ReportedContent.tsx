@@ -8,9 +8,9 @@ import { TextButton } from '../../../components/controls/TextButton';
 import { Banner } from '../../../components/display/Banner';
 import { Column } from '../../../components/layout/Column';
 import { Divider } from '../../../components/layout/Divider';
+import { InlineQueryStates } from '../../../components/states/InlineQueryStates';
 import { AuthorRow } from '../AuthorRow';
 import { ContentPreview } from '../ContentPreview';
-import { InlineQueryStates } from '../InlineQueryStates';
 import { createContentPrompt, type PromptProps } from '../prompts';
 import { SignedPhotoButton } from '../SignedPhotoButton';
 

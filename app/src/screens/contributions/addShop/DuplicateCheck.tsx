@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { ShopRow } from '../../../components/shops/ShopRow';
-import { ErrorState } from '../../../components/states/ErrorState';
+import { PendingScreen } from '../../../components/states/PendingScreen';
 import { useStackNavigation } from '../../../routes';
 import { FormIntro } from '../FormIntro';
 import { FormSkeleton } from '../FormSkeleton';
@@ -24,12 +24,11 @@ interface DuplicateCheckProps {
 export function DuplicateCheck({ header, position, onMovePin, children }: DuplicateCheckProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { data: nearbyShops, error, refetch } = useNearbyShops(position, LIMITS.duplicateShopRadiusMeters);
+  const query = useNearbyShops(position, LIMITS.duplicateShopRadiusMeters);
+  const nearbyShops = query.data;
   const [isDismissed, setIsDismissed] = useState(false);
 
-  if (!nearbyShops) {
-    return <Screen header={header}>{error ? <ErrorState error={error} onRetry={refetch} /> : <FormSkeleton />}</Screen>;
-  }
+  if (!nearbyShops) return <PendingScreen header={header} queries={[query]} skeleton={<FormSkeleton />} />;
   if (nearbyShops.length === 0 || isDismissed) return children;
 
   const footer = (

@@ -14,6 +14,7 @@ import { HoursEditor } from '../../../components/shops/HoursEditor';
 import { QueryStates } from '../../../components/states/QueryStates';
 import { SkeletonRows } from '../../../components/states/Skeleton';
 import { useFormatters } from '../../../i18n/formatters';
+import { joinDetails } from '../../../i18n/textFormat';
 import { AddressFields } from '../AddressFields';
 import { PositionPicker } from '../PositionPicker';
 import { RadioList } from './RadioList';
@@ -100,7 +101,7 @@ function OriginalShopField({ shop }: { shop: Shop }): ReactNode {
     .map(({ shop: { id, name, street }, distanceMeters }) => ({
       id,
       title: name,
-      subtitle: [formatDistance(distanceMeters), street].filter(Boolean).join(' · '),
+      subtitle: joinDetails([formatDistance(distanceMeters), street]),
     }));
 
   return (

@@ -2,9 +2,8 @@ import type { ReportIssueRequest } from '@drehpunkt/domain';
 import { useTranslation } from 'react-i18next';
 import { useCallableMutation } from '../../../api/useCallableMutation';
 import { useRequestId } from '../../../api/useRequestId';
-import { useDiscardConfirmation } from '../../../components/forms/useDiscardConfirmation';
+import { useFormExit } from '../../../components/forms/useFormExit';
 import { showToast } from '../../../components/overlays/toastStore';
-import { useStackNavigation } from '../../../routes';
 import { useServices } from '../../../services/appServices';
 
 interface IssueReporter {
@@ -17,16 +16,14 @@ interface IssueReporter {
 export function useIssueReport(hasChanges: boolean): IssueReporter {
   const { t } = useTranslation();
   const { system } = useServices();
-  const navigation = useStackNavigation();
   const getRequestId = useRequestId();
-  const { allowExit } = useDiscardConfirmation(hasChanges);
+  const exitForm = useFormExit(hasChanges);
   const { isPending, error, mutate } = useCallableMutation('reportIssue');
 
   function closeScreen(): void {
     system.triggerHaptic('success');
     showToast(t('contributions.report.sent'));
-    allowExit();
-    navigation.goBack();
+    exitForm();
   }
 
   return {

@@ -5,8 +5,8 @@ import { Avatar } from '../../../components/artwork/Avatar';
 import { AppText } from '../../../components/display/AppText';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Row } from '../../../components/layout/Row';
-import { formatHandle } from '../../../components/profile/formatHandle';
 import { useFormatters } from '../../../i18n/formatters';
+import { formatHandle } from '../../../i18n/textFormat';
 import { SPACING } from '../../../theme';
 import { RankingLink, useRankingName } from './RankingLink';
 

@@ -6,7 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useCallableMutation } from '../../../api/useCallableMutation';
 import { Button } from '../../../components/controls/Button';
 import { showErrorToast, showToast } from '../../../components/overlays/toastStore';
-import { formatHandle } from '../../../components/profile/formatHandle';
+import { formatHandle } from '../../../i18n/textFormat';
 import { usePushPermission } from '../../../session/usePushPermission';
 
 interface RequestActionButtonProps {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateShopFilter } from '../../../catalog/filterStore';
 import { Chip } from '../../../components/controls/Chip';
-import { ChipScrollView } from './ChipScrollView';
+import { ChipScrollView } from '../../../components/controls/ChipScrollView';
 import { useActiveFilters } from './useActiveFilters';
 
 export function ActiveFilterChips(): ReactNode {

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateShopFilter, useShopFilter } from '../../../catalog/filterStore';
 import { Chip } from '../../../components/controls/Chip';
-import { ChipScrollView } from './ChipScrollView';
+import { ChipScrollView } from '../../../components/controls/ChipScrollView';
 import { omitOption, usePriceLimitFormatter } from './useActiveFilters';
 
 const QUICK_PRICE_LIMIT_CENTS = 700;

@@ -1,8 +1,8 @@
-import { computeDistanceMeters, type CatalogShop } from '@drehpunkt/domain';
+import type { CatalogShop } from '@drehpunkt/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getMapCenter, setMapMode, showAreaOnMap, useMapStore } from '../../../catalog/mapStore';
+import { getMapCenter, getVisibleRadiusMeters, setMapMode, showAreaOnMap } from '../../../catalog/mapStore';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useStackNavigation } from '../../../routes';
@@ -14,9 +14,7 @@ const WIDENING_FACTOR = 4;
 const MAX_RADIUS_METERS = 450_000;
 
 function widenVisibleArea(): void {
-  const center = getMapCenter();
-  const radiusMeters = computeDistanceMeters(center, { ...center, lng: useMapStore.getState().visibleBounds.east });
-  showAreaOnMap(center, Math.min(radiusMeters * WIDENING_FACTOR, MAX_RADIUS_METERS));
+  showAreaOnMap(getMapCenter(), Math.min(getVisibleRadiusMeters() * WIDENING_FACTOR, MAX_RADIUS_METERS));
   setMapMode('list');
 }
 

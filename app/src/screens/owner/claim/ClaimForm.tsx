@@ -1,18 +1,18 @@
 import { CLAIM_ROLES, claimShopSchema, LIMITS, type Claim, type Shop } from '@drehpunkt/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AppText } from '../../../components/display/AppText';
 import { Banner } from '../../../components/display/Banner';
 import { FormRadioChips } from '../../../components/forms/FormRadioChips';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useDiscardConfirmation } from '../../../components/forms/useDiscardConfirmation';
+import { useScrollToLastField } from '../../../components/forms/useScrollToLastField';
 import { Screen } from '../../../components/layout/Screen';
 import { usePhotoUpload } from '../../../components/photos/usePhotoUpload';
-import { ShopHeading } from '../ShopHeading';
+import { ShopHeading } from '../../../components/shops/ShopHeading';
 import { SubmitControls } from '../SubmitControls';
 import { useOwnerMutation } from '../useOwnerMutation';
 import { ProofField } from './ProofField';
@@ -26,7 +26,6 @@ interface ClaimFormProps {
 export function ClaimForm({ shop, previousClaim, header }: ClaimFormProps): ReactNode {
   const { t } = useTranslation();
   const mutation = useOwnerMutation('claimShop', shop.id, t('owner.claim.sent'));
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const upload = usePhotoUpload('claimProof');
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: yupResolver(claimShopSchema),
@@ -35,13 +34,11 @@ export function ClaimForm({ shop, previousClaim, header }: ClaimFormProps): Reac
   useDiscardConfirmation(Boolean(formState.dirtyFields.phoneNote) || upload.photo !== null);
 
   // On a small phone, the two required fields lie below the visible area.
-  function scrollToErrors(): void {
-    scrollRef.current?.scrollToEnd();
-  }
+  const scrollRef = useScrollToLastField(Object.keys(formState.errors).length > 0, formState.submitCount);
 
   function submitForm(): Promise<unknown> {
     setValue('proofPhotoId', upload.photoId ?? '');
-    return handleSubmit((request) => mutation.sendRequest(request), scrollToErrors)();
+    return handleSubmit((request) => mutation.sendRequest(request))();
   }
 
   const status = { error: mutation.error, isPending: mutation.isPending || upload.isUploading };

@@ -11,7 +11,7 @@ import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { OpenStatusText } from '../../../components/shops/OpenStatusText';
-import { ShopHeading } from '../ShopHeading';
+import { ShopHeading } from '../../../components/shops/ShopHeading';
 
 interface ShopSwitcherProps {
   shop: Shop;

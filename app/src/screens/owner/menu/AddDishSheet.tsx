@@ -5,8 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDishChips } from '../../../components/forms/FormDishChips';
 import { FormPriceField } from '../../../components/forms/FormPriceField';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { FormSheet, type SheetVisibility } from '../FormSheet';
+import type { SheetVisibility } from '../../../components/forms/useFormSheet';
 import { SubmitControls } from '../SubmitControls';
 import { useOwnerMutation } from '../useOwnerMutation';
 

@@ -5,9 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormPriceField } from '../../../components/forms/FormPriceField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import type { SheetVisibility } from '../../../components/forms/useFormSheet';
 import { useFormatters } from '../../../i18n/formatters';
 import { confirmDeletion } from '../confirmDeletion';
-import { FormSheet, type SheetVisibility } from '../FormSheet';
 import { SubmitControls } from '../SubmitControls';
 import { useOwnerMutation } from '../useOwnerMutation';
 

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRequestId } from '../../../api/useRequestId';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { FormSheet, type SheetVisibility } from '../FormSheet';
+import type { SheetVisibility } from '../../../components/forms/useFormSheet';
 import { SubmitControls } from '../SubmitControls';
 import { useOwnerMutation } from '../useOwnerMutation';
 

@@ -5,9 +5,10 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRequestId } from '../../../api/useRequestId';
 import { useNow } from '../../../catalog/useNow';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import type { SheetVisibility } from '../../../components/forms/useFormSheet';
 import { DateRangeFields, type DateRange } from '../DateRangeFields';
-import { FormSheet, type SheetVisibility } from '../FormSheet';
 import { SubmitControls } from '../SubmitControls';
 import { useOwnerMutation } from '../useOwnerMutation';
 

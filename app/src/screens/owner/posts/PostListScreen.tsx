@@ -6,12 +6,12 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnPosts } from '../../../api/owner';
 import { Button } from '../../../components/controls/Button';
+import { type SheetVisibility, useFormSheet } from '../../../components/forms/useFormSheet';
 import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { NextPageFooter } from '../../../components/states/NextPageFooter';
 import { QueryStates } from '../../../components/states/QueryStates';
-import { CardSkeletons } from '../CardSkeletons';
-import { useFormSheet, type SheetVisibility } from '../FormSheet';
+import { CardSkeletons } from '../../../components/states/Skeleton';
 import type { OwnedShopProps } from '../OwnerGuard';
 import type { PostKind } from './PostCard';
 

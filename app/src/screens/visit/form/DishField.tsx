@@ -7,19 +7,17 @@ import { useMenuItems } from '../../../api/shops';
 import { Chip } from '../../../components/controls/Chip';
 import { RadioChips } from '../../../components/controls/ChipGroups';
 import { AppText } from '../../../components/display/AppText';
+import { DishTiles } from '../../../components/forms/DishTiles';
 import { Field } from '../../../components/forms/Field';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../i18n/formatters';
-import { useServices } from '../../../services/appServices';
 import { SPACING } from '../../../theme';
-import { DishTile } from './DishTile';
 import { useVisitShop } from './useVisitShop';
 import type { MenuChoice, VisitFormValues } from './visitFormSchema';
 
 /** A standard dish with its meat, or one of the shop's named items. */
 export function DishField({ control, shopId }: { control: Control<VisitFormValues>; shopId: string }): ReactNode {
   const { t } = useTranslation();
-  const { system } = useServices();
   const shopMeats = useVisitShop(shopId)?.meats ?? [];
   const { field, fieldState } = useController({ control, name: 'menuItem' });
   const choice: MenuChoice | undefined = field.value;
@@ -29,7 +27,6 @@ export function DishField({ control, shopId }: { control: Control<VisitFormValue
   );
 
   function selectCategory(category: StandardCategory): void {
-    system.triggerHaptic('selection');
     setSelectedCategory(category);
     const meat = choice?.meat ?? (shopMeats.length === 1 ? shopMeats[0] : undefined);
     if (meat) field.onChange(createStandardMenuItem(shopId, category, meat));
@@ -43,16 +40,7 @@ export function DishField({ control, shopId }: { control: Control<VisitFormValue
   return (
     <>
       <Field label={t('visit.form.dish')}>
-        <Row role="radiogroup" aria-label={t('visit.form.dish')} gap="xs" align="flex-start" style={styles.tiles}>
-          {STANDARD_CATEGORIES.map((category) => (
-            <DishTile
-              key={category}
-              category={category}
-              isSelected={category === selectedCategory}
-              onPress={() => selectCategory(category)}
-            />
-          ))}
-        </Row>
+        <DishTiles label={t('visit.form.dish')} value={selectedCategory} onChange={selectCategory} />
         {selectedCategory && (
           <RadioChips
             options={MEATS}
@@ -111,7 +99,6 @@ function NamedItemChips({ shopId, choice, onSelect }: NamedItemChipsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  tiles: { marginHorizontal: -SPACING.xs },
   menu: { marginHorizontal: -SPACING.screen, marginVertical: -SPACING.xs },
   menuContent: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs },
 });

@@ -4,8 +4,8 @@ import { TextButton } from '../../../components/controls/TextButton';
 import { AppText } from '../../../components/display/AppText';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { useOpenIssueReport } from '../../../components/shops/useOpenIssueReport';
 import { useFormatters } from '../../../i18n/formatters';
-import { useStackNavigation } from '../../../routes';
 import { createStylesHook, RADII, SPACING } from '../../../theme';
 
 interface PriceOutlierNoticeProps {
@@ -23,7 +23,7 @@ export function PriceOutlierNotice({
 }: PriceOutlierNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const navigation = useStackNavigation();
+  const openIssueReport = useOpenIssueReport();
   const styles = useStyles();
 
   return (
@@ -38,7 +38,7 @@ export function PriceOutlierNotice({
         <TextButton
           color="danger"
           label={t('visit.price.report')}
-          onPress={() => navigation.navigate('ReportIssue', { target: { kind: 'shop', shopId }, reason: 'price' })}
+          onPress={() => openIssueReport({ kind: 'shop', shopId }, 'price')}
         />
       </Row>
     </Column>

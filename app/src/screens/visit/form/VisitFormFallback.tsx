@@ -3,26 +3,26 @@ import type { ReactNode } from 'react';
 import type { QueryState } from '../../../api/queryState';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
-import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { PHOTO_TILE_SIZE } from '../../../components/photos/RemovablePhoto';
-import { ErrorState } from '../../../components/states/ErrorState';
-import { LoadingState } from '../../../components/states/LoadingState';
+import { PendingScreen } from '../../../components/states/PendingScreen';
 import { Skeleton } from '../../../components/states/Skeleton';
 import { SIZES } from '../../../theme';
 
 /** The form's skeleton, or the error of the query that the form waits for. */
 export function VisitFormFallback({ query }: { query?: QueryState<unknown> }): ReactNode {
   return (
-    <Screen header={<StackHeader dismissal="close" />}>
-      {query?.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <VisitFormSkeleton />}
-    </Screen>
+    <PendingScreen
+      header={<StackHeader dismissal="close" />}
+      queries={query ? [query] : []}
+      skeleton={<VisitFormSkeleton />}
+    />
   );
 }
 
 function VisitFormSkeleton(): ReactNode {
   return (
-    <LoadingState>
+    <>
       <Column gap="md" align="center">
         <Skeleton width={160} height={30} />
         <Skeleton width={250} height={44} />
@@ -40,6 +40,6 @@ function VisitFormSkeleton(): ReactNode {
       </Row>
       <Skeleton width={PHOTO_TILE_SIZE} height={PHOTO_TILE_SIZE} radius="photo" />
       <Skeleton height={108} radius="field" />
-    </LoadingState>
+    </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { QueryState } from '../../api/queryState';
-import { ErrorBanner } from '../../components/states/ErrorBanner';
-import { LoadingState } from '../../components/states/LoadingState';
-import { Skeleton } from '../../components/states/Skeleton';
+import { ErrorBanner } from './ErrorBanner';
+import { LoadingState } from './LoadingState';
+import { Skeleton } from './Skeleton';
 
 interface InlineQueryStatesProps<Data> {
   query: QueryState<Data>;

@@ -1,5 +1,5 @@
-import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
 import { useStackNavigation } from '../../routes';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Asks before a changed form is left, and returns a function that leaves a saved form without asking. */
 export function useFormExit(hasChanges: boolean): () => void {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useModerationNotices } from '../../api/moderation';
 import { Banner } from '../../components/display/Banner';
+import { joinDetails } from '../../i18n/textFormat';
 
 /** Tells the user why moderators acted against them. Most users have no notice, so it has no loading or error state. */
 export function ModerationNotices({ user }: { user: User }): ReactNode {
@@ -15,7 +16,7 @@ export function ModerationNotices({ user }: { user: User }): ReactNode {
       key={id}
       tone="danger"
       icon={ShieldAlert}
-      title={[t(`admin.notices.${kind}`), kind !== 'suspended' && shopName].filter(Boolean).join(' · ')}
+      title={joinDetails([t(`admin.notices.${kind}`), kind !== 'suspended' && shopName])}
       message={reason}
     />
   ));

@@ -1,12 +1,12 @@
 import type { Shop } from '@drehpunkt/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { getArtworkCategory } from '../../components/artwork/artworkCategory';
-import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { AppText } from '../../components/display/AppText';
-import { Icon } from '../../components/display/Icon';
-import { Column } from '../../components/layout/Column';
-import { Row } from '../../components/layout/Row';
+import { getArtworkCategory } from '../artwork/artworkCategory';
+import { Thumbnail } from '../artwork/Thumbnail';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
 
 interface ShopHeadingProps {
   shop: Shop;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/display/AppText';
-import { TONE_COLORS, type Tone } from '../../components/display/tones';
-import { Column } from '../../components/layout/Column';
 import { RADII, SPACING, useTheme } from '../../theme';
+import { AppText } from '../display/AppText';
+import { type Tone, TONE_COLORS } from '../display/tones';
+import { Column } from './Column';
 
 interface InsetPanelProps {
   label?: string;

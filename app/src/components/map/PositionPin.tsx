@@ -1,8 +1,8 @@
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/display/Icon';
 import { createStylesHook, RADII } from '../../theme';
+import { Icon } from '../display/Icon';
 
 const HEAD_SIZE_DP = 42;
 const TIP_SIZE_DP = 8;

@@ -1,6 +1,4 @@
-import { useState, type ReactNode } from 'react';
-import { confirmDiscard } from '../../components/forms/useDiscardConfirmation';
-import { Sheet } from '../../components/overlays/Sheet';
+import { useState } from 'react';
 
 export interface SheetVisibility {
   isOpen: boolean;
@@ -32,20 +30,4 @@ export function useFormSheet<Target = undefined>(): FormSheetState<Target> {
   }
 
   return { target, openCount, openSheet, visibility: { isOpen: openCount > closeCount, onClose: closeSheet } };
-}
-
-interface FormSheetProps extends SheetVisibility {
-  title: string;
-  hasChanges: boolean;
-  footer: ReactNode;
-  children: ReactNode;
-}
-
-/** A sheet that asks before it discards changes. */
-export function FormSheet({ hasChanges, onClose, ...sheetProps }: FormSheetProps): ReactNode {
-  async function requestClose(): Promise<void> {
-    if (!hasChanges || (await confirmDiscard())) onClose();
-  }
-
-  return <Sheet {...sheetProps} isDraggable={false} onClose={requestClose} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../../theme';
+import { SPACING } from '../../theme';
 
 /** One row of chips that scrolls to the edges of the screen. */
 export function ChipScrollView({ children }: { children: ReactNode }): ReactNode {
