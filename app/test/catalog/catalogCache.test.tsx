@@ -4,8 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { removeCachedShop, updateCachedShop } from '../../src/catalog/cachedShops';
 import { clearCurrentUser, setCurrentUser } from '../../src/session/sessionStore';
+import { advanceTimers } from '../support/advanceTimers';
 import { launchCatalog, readCacheByteCount } from '../support/launchCatalog';
-import { advanceTimers } from '../support/renderApp';
 import { createTileDocuments } from '../support/tileDocuments';
 
 const BERLIN_SHOP = createShopSummaryFixture({ id: 'berlin', priceCents: 700 });

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { requestConfirmation } from '../../src/components/overlays/confirmationStore';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { advanceTimers } from '../support/advanceTimers';
+import { renderApp } from '../support/renderApp';
 
 async function openConfirmation() {
   const onAnswer = jest.fn();

@@ -3,6 +3,7 @@ import { createDailyHoursFixture, createShopSummaryFixture } from '@drehpunkt/do
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useMapStore } from '../../src/catalog/mapStore';
 import { convertToBounds } from '../../src/native/map/region';
+import { advanceTimers } from '../support/advanceTimers';
 import {
   emitMapReady,
   emitRegionChange,
@@ -11,7 +12,7 @@ import {
   NATIVE_MAP_SERVICES,
   spyOnCamera,
 } from '../support/nativeMap';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { createTileDocuments } from '../support/tileDocuments';
 
 const SHOP = createShopSummaryFixture({ priceCents: 750, hours: createDailyHoursFixture('11:00', '13:01') });

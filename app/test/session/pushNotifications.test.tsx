@@ -4,8 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/shell/App';
+import { advanceTimers } from '../support/advanceTimers';
 import { createFakePushServices } from '../support/fakePushServices';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 const SHOP_DOCUMENTS = { 'shops/shop-1': createShopFixture() };
 

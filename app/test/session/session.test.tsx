@@ -4,8 +4,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { addRecentSearch } from '../../src/catalog/search/recentSearchStore';
 import { getCurrentUser } from '../../src/session/sessionStore';
+import { advanceTimers } from '../support/advanceTimers';
 import { createFakeBackend } from '../support/fakeBackend';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { storeQueuedVisit } from '../support/storeQueuedVisit';
 
 const currentUser = createUserFixture();

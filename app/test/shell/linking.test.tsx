@@ -2,7 +2,8 @@ import { createPriceAreaLink } from '@drehpunkt/domain';
 import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { App } from '../../src/shell/App';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { advanceTimers } from '../support/advanceTimers';
+import { renderApp } from '../support/renderApp';
 
 let mockRetainedUrl = null;
 jest.mock('expo-linking', () => ({

@@ -9,8 +9,8 @@ import { useShopsInBounds } from '../../src/catalog/useCatalog';
 import { useCatalogSync } from '../../src/catalog/useCatalogSync';
 import { useClockUpdates } from '../../src/catalog/useNow';
 import { ServicesContext } from '../../src/services/appServices';
+import { advanceTimers } from './advanceTimers';
 import { createFakeBackend } from './fakeBackend';
-import { advanceTimers } from './renderApp';
 
 async function readAllRows() {
   return AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, userEvent } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../src/shell/App';
+import { advanceTimers } from './advanceTimers';
 import { createFakeAccountServices } from './fakeAccountServices';
 import { createFakeBackend } from './fakeBackend';
 import { createFakeGeoSearch } from './fakeGeoSearch';
@@ -59,10 +60,6 @@ function createNavigationState(route, params) {
       { name: route, params },
     ],
   };
-}
-
-export function advanceTimers(durationMs = 0) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Renders the whole app in English at `route`, with fake services and fake timers. */

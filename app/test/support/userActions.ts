@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTimers } from './renderApp';
+import { advanceTimers } from './advanceTimers';
 
 /** Waits for the control, presses it and flushes the resulting updates. */
 export async function pressControl(user, role, name) {

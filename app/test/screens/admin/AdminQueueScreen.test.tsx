@@ -1,7 +1,7 @@
 import { AppError, createBoundsAround, createStandardMenuItem } from '@drehpunkt/domain';
 import { createDailyHoursFixture, createShopFixture } from '@drehpunkt/domain/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { advanceTimers } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
 import { CONTENT, ITEM, renderAdminScreen, REVIEW, SHOP_REFERENCE } from './adminScreenDriver';
 
 const CLAIM = { ...ITEM, street: '', role: 'manager', phoneNote: 'After 15:00', proofPhotoId: 'proof' };

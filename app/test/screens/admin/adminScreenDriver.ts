@@ -1,5 +1,5 @@
 import { createUserFixture, NOW } from '@drehpunkt/domain/test/fixtures';
-import { advanceTimers } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
 import { renderOwnerScreen } from '../owner/ownerScreenDriver';
 
 export const MODERATOR = createUserFixture({ id: 'moderator', role: 'moderator' });

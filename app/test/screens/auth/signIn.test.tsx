@@ -2,7 +2,8 @@ import { AppError } from '@drehpunkt/domain';
 import { createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { screen } from '@testing-library/react-native';
 import { getCurrentUser } from '../../../src/session/sessionStore';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 
 const EMAIL = 'deniz@example.org';
 

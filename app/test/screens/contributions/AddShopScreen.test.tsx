@@ -1,7 +1,8 @@
 import { AppError, createBoundsAround, GERMANY_BOUNDS } from '@drehpunkt/domain';
 import { createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 import { pressButtons } from '../../support/userActions';
 
 const POSITION = { lat: 52.4988, lng: 13.4185 };

@@ -1,7 +1,7 @@
 import { AppError, createBoundsAround, UNKNOWN_FACTS } from '@drehpunkt/domain';
 import { createShopFixture } from '@drehpunkt/domain/test/fixtures';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTimers } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
 import { FRIDAY_HOURS, renderShopForm } from './renderShopForm';
 
 const SHOP_TARGET = { kind: 'shop', shopId: 'shop-1' };

@@ -2,13 +2,14 @@ import { AppError } from '@drehpunkt/domain';
 import { createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
 import { act, screen } from '@testing-library/react-native';
 import { where } from 'firebase/firestore';
+import { advanceTimers } from '../../support/advanceTimers';
 import { pressButtons } from '../../support/userActions';
 import { createProfileDocument, createRequestDocument, currentUser } from '../friends/friendFixtures';
 
 // Hermes lacks both, so this file loads the app without them.
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
-const { advanceTimers, renderApp } = jest.requireActual('../../support/renderApp');
+const { renderApp } = jest.requireActual('../../support/renderApp');
 
 const VISIT = createVisitFixture({
   userId: 'bob',

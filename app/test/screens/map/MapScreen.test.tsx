@@ -1,8 +1,9 @@
 import { AppError, GERMANY_BOUNDS, getBoundsCenter } from '@drehpunkt/domain';
 import { createDailyHoursFixture, createShopSummaryFixture } from '@drehpunkt/domain/test/fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTimers } from '../../support/advanceTimers';
 import { createFakeBackend } from '../../support/fakeBackend';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { createTileDocuments } from '../../support/tileDocuments';
 
 const POSITION = { lat: 52.499, lng: 13.418 };

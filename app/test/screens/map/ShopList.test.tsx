@@ -4,7 +4,8 @@ import { createShopAtDistance, ORIGIN } from '@drehpunkt/domain/test/recommendat
 import { screen } from '@testing-library/react-native';
 import { updateShopFilter } from '../../../src/catalog/filterStore';
 import { moveCamera, setMapMode } from '../../../src/catalog/mapStore';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 import { createTileDocuments } from '../../support/tileDocuments';
 
 const HAMBURG = { lat: 53.55, lng: 10, municipalityKey: '02000000', city: 'Hamburg', state: 'DE-HH' } as const;

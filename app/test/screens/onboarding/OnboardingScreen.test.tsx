@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 
 it('switches the language at once', async () => {
   const { user } = await renderApp({ settings: { onboardingStep: 'language' } });

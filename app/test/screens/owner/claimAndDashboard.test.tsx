@@ -1,6 +1,6 @@
 import { AppError, createStandardMenuItem } from '@drehpunkt/domain';
 import { act, screen } from '@testing-library/react-native';
-import { advanceTimers } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
 import { renderOwnerScreen, SHOP } from './ownerScreenDriver';
 
 const OWNER_ROUTES = [

@@ -1,6 +1,7 @@
 import { createShopFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 
 export const SHOP = createShopFixture({ ownerId: 'alice', ratingAvg: 4.6, ratingCount: 12 });
 

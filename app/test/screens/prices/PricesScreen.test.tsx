@@ -2,7 +2,8 @@ import { summarizeShop, UNKNOWN_HOURS } from '@drehpunkt/domain';
 import { createShopFixture } from '@drehpunkt/domain/test/fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 import { createTileDocuments } from '../../support/tileDocuments';
 import { createPriceDocuments, createPricedShop } from './priceDocuments';
 

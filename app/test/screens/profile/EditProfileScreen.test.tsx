@@ -1,7 +1,8 @@
 import { AppError } from '@drehpunkt/domain';
 import { screen } from '@testing-library/react-native';
+import { advanceTimers } from '../../support/advanceTimers';
 import { createUploadRefusal } from '../../support/fakePhotoServices';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 import { currentUser } from './profileFixtures';
 
 async function renderForm() {

@@ -1,7 +1,8 @@
 import { AppError } from '@drehpunkt/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 import { storeQueuedVisit } from '../../support/storeQueuedVisit';
 import { currentUser } from '../profile/profileFixtures';
 

@@ -1,6 +1,7 @@
 import { createStandardMenuItem } from '@drehpunkt/domain';
 import { createShopFixture } from '@drehpunkt/domain/test/fixtures';
-import { advanceTimers, renderApp } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
+import { renderApp } from '../../support/renderApp';
 
 export const COMMUNITY_PRICE = { priceCents: 750, source: 'community', reportCount: 3, reportDate: '2027-01-05' };
 

@@ -2,7 +2,7 @@ import { AppError } from '@drehpunkt/domain';
 import { createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { advanceTimers } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
 import { storeQueuedVisit } from '../../support/storeQueuedVisit';
 import { renderVisitScreen } from './visitScreenDriver';
 

@@ -2,8 +2,8 @@ import { createShopSummaryFixture } from '@drehpunkt/domain/test/fixtures';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updateCachedShop } from '../../../src/catalog/cachedShops';
+import { advanceTimers } from '../../support/advanceTimers';
 import { createUploadRefusal } from '../../support/fakePhotoServices';
-import { advanceTimers } from '../../support/renderApp';
 import { createPriceFixture, renderVisitScreen } from './visitScreenDriver';
 
 async function renderRatedForm(options) {

@@ -1,7 +1,7 @@
 import { AppError, MINUTE_MS } from '@drehpunkt/domain';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { advanceTimers } from '../../support/renderApp';
+import { advanceTimers } from '../../support/advanceTimers';
 import { storeQueuedVisit } from '../../support/storeQueuedVisit';
 import { PLAIN_RESPONSE, renderVisitScreen } from './visitScreenDriver';
 
