@@ -28,7 +28,14 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
 
   const track = (
     <View style={[styles.track, value && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, THUMB_TRANSITION, { transform: [{ translateX: value ? travel : 0 }] }]} />
+      <Animated.View
+        style={[
+          styles.thumb,
+          value && styles.activeThumb,
+          THUMB_TRANSITION,
+          { transform: [{ translateX: value ? travel : 0 }] },
+        ]}
+      />
     </View>
   );
   return (
@@ -38,8 +45,14 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, colorScheme }) => ({
   track: { width: 52, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.borderStrong },
   activeTrack: { backgroundColor: colors.surfaceInverse },
-  thumb: { width: 26, height: 26, borderRadius: RADII.pill, backgroundColor: colors.surface },
+  thumb: {
+    width: 26,
+    height: 26,
+    borderRadius: RADII.pill,
+    backgroundColor: colorScheme === 'dark' ? colors.textMuted : colors.surface,
+  },
+  activeThumb: { backgroundColor: colors.surface },
 }));
