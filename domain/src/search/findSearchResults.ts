@@ -45,11 +45,11 @@ function findBestMatches(blocks: SearchBlock[], query: SearchQuery, limit: numbe
     return !lastMatch || level < lastMatch.level || (level === lastMatch.level && sortKey < lastMatch.sortKey);
   }
 
-  // The nearest blocks fill `matches` first, after which most of the others can be skipped.
+  // The nearest or most populous blocks fill `matches` first, after which most of the others can be skipped.
   const sortedBlocks = blocks
     .map((block) => ({
       block,
-      minSortKey: origin ? computeDistanceToBounds(origin, block.bounds) : Number.MIN_SAFE_INTEGER,
+      minSortKey: origin ? computeDistanceToBounds(origin, block.bounds) : -block.maxPopulation,
     }))
     .sort((first, second) => first.minSortKey - second.minSortKey);
 

@@ -7,6 +7,7 @@ export interface SearchBlock {
   kind: SearchResultKind;
   entries: SearchEntry[];
   bounds: Bounds;
+  maxPopulation: number;
   /** These four join the entries' fields with line breaks; `compactNames` also starts and ends with one. */
   compactNames: string;
   compactTexts: string;
@@ -22,6 +23,7 @@ export function createSearchBlocks(allEntries: readonly SearchEntry[]): SearchBl
       kind,
       entries,
       bounds: computeEnclosingBounds(entries.map(({ result }) => result.location)),
+      maxPopulation: entries.reduce((maximum, entry) => Math.max(maximum, entry.population), 0),
       compactNames: `\n${entries.map((entry) => entry.compactName).join('\n')}\n`,
       compactTexts: entries.map((entry) => entry.compactText).join('\n'),
       spacedNames: entries.map((entry) => entry.spacedName).join('\n'),

@@ -79,7 +79,8 @@ export function getMatchLevel(entry: SearchEntry, query: SearchQuery): number | 
 export function getMinMatchLevel(block: SearchBlock, query: SearchQuery): number | null {
   if (!query.includesWords(block.compactTexts)) return null;
   if (query.isShort && !query.includesWordPrefixes(block.spacedTexts)) return null;
-  if (!query.isSingleWord || block.kind === 'town') return MATCH_LEVELS.exact;
+  if (!query.isSingleWord) return MATCH_LEVELS.exact;
+  if (block.kind === 'town' && block.spacedNames.includes(query.spacedText)) return MATCH_LEVELS.exact;
   if (block.compactNames.includes(`\n${query.compactText}\n`)) return MATCH_LEVELS.exact;
 
   const hasNameMatch =
