@@ -1,6 +1,7 @@
 import type { Shop } from '@drehpunkt/domain';
 import type { ServiceContext } from '@drehpunkt/functions/src/services/context';
 import { loadMunicipalityFinder } from '@drehpunkt/functions/src/services/geo/municipalityFinder';
+import { getFirstRecentMonth, getMonthStartMs } from '@drehpunkt/functions/src/services/prices/recentReports';
 import { formatConversionSummary } from '../../../scripts/importShops/conversionSummary';
 import { convertObjects } from '../../../scripts/importShops/convertObjects';
 import { readExportFile } from '../../../scripts/importShops/readExportFile';
@@ -22,7 +23,13 @@ export async function seedDemoShops({ db, now }: ServiceContext): Promise<Shop[]
     now,
     (location) => findMunicipality(location)?.municipalityKey === location.municipalityKey,
   );
-  await writeShops(db, [...fixedShops, ...otherShops]);
+  // Older reports are a fifth of all documents and affect only `monthlyPrices`, which each shop already holds.
+  const cutoffMs = getMonthStartMs(getFirstRecentMonth(now));
+  const shopsWithRecentReports = otherShops.map((generated) => ({
+    ...generated,
+    priceReports: generated.priceReports.filter((report) => report.reportedAtMs >= cutoffMs),
+  }));
+  await writeShops(db, [...fixedShops, ...shopsWithRecentReports]);
   return featuredShops.map(({ shop }) => shop);
 }
 
