@@ -15,12 +15,12 @@ export default defineConfig({
   outputDir: '.local/playwright',
   globalSetup: './e2e/support/globalSetup.ts',
   reporter: 'list',
-  workers: 2,
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   projects: [
     { name: 'e2e', testDir: 'e2e/specs' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true },
   ],
   use: {
     baseURL: PREVIEW_URL,

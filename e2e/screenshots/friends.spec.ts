@@ -94,7 +94,7 @@ captureDefaultVariant('first friend', async ({ page, t, launchApp, saveScreensho
   await saveScreenshot('friends-feed-offline');
 });
 
-captureDefaultVariant('blocked users', async ({ page, t, launchApp, saveScreenshot }) => {
+captureAllVariants('blocked users', async ({ page, t, launchApp, saveScreenshot }) => {
   const user = await createTestUser();
   const requester = await createTestUser({ handle: createUniqueId('long_handle') });
   const reviewer = await createTestUser();

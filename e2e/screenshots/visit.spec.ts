@@ -131,7 +131,17 @@ captureDefaultVariant('visit results', async ({ page, t, launchApp, saveScreensh
   await captureResult(t('visit.saved.refused.title'), 'visit-saved-refused');
 });
 
-captureDefaultVariant('edit visit', async ({ page, t, launchApp, saveScreenshot }) => {
+captureAllVariants('first visit', async ({ page, t, launchApp, saveScreenshot }) => {
+  const { userId, shopId } = await createUserAndShop();
+  const form = createVisitFormDriver(page, t);
+  await launchApp({ userId, route: { name: 'LogVisit', params: { shopId } } });
+  await form.rateVealDoner();
+  await form.saveVisit();
+  await page.getByRole('button', { name: t('visit.saved.reportMenuItems') }).waitFor();
+  await saveScreenshot('visit-saved-first');
+});
+
+captureAllVariants('edit visit', async ({ page, t, launchApp, saveScreenshot }) => {
   const { userId, shopId } = await createUserAndShop();
   const visitId = await logEarlierVisit(userId, shopId);
   const form = createVisitFormDriver(page, t);

@@ -5,6 +5,7 @@ import { RADII, SPACING, useTheme } from '../../theme';
 import { TextButton, type Action } from '../controls/TextButton';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TONE_COLORS, type Tone } from './tones';
@@ -31,6 +32,7 @@ export function Banner({
   style,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const { background, foreground } = TONE_COLORS[tone];
   const TitleText = hasUserTitle ? UserText : AppText;
 
@@ -42,13 +44,15 @@ export function Banner({
         <AppText variant="caption" color={tone === 'danger' ? 'danger' : 'textSecondary'}>
           {message}
         </AppText>
+        {action && isNarrow && <TextButton {...action} style={styles.stackedAction} />}
       </Column>
-      {action && <TextButton {...action} style={styles.action} />}
+      {action && !isNarrow && <TextButton {...action} style={styles.action} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.field, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   action: { maxWidth: '40%', marginVertical: -SPACING.md },
 });

@@ -5,12 +5,23 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import List from 'lucide-react-native/icons/list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Reply from 'lucide-react-native/icons/reply';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
 /** Mirrored in a right-to-left layout. */
-const DIRECTIONAL_ICONS: LucideIcon[] = [ArrowRight, ChevronLeft, ChevronRight, List, LogOut, Reply];
+const DIRECTIONAL_ICONS: LucideIcon[] = [
+  ArrowRight,
+  ChevronLeft,
+  ChevronRight,
+  List,
+  LogOut,
+  Reply,
+  TrendingDown,
+  TrendingUp,
+];
 
 interface IconProps {
   icon: LucideIcon;
