@@ -2,6 +2,7 @@ import type { Shop } from '@drehpunkt/domain';
 import type { ServiceContext } from '@drehpunkt/functions/src/services/context';
 import { loadMunicipalityFinder } from '@drehpunkt/functions/src/services/geo/municipalityFinder';
 import { getFirstRecentMonth, getMonthStartMs } from '@drehpunkt/functions/src/services/prices/recentReports';
+import { markShopChanged } from '@drehpunkt/functions/src/services/shops/shopChanges';
 import { formatConversionSummary } from '../../../scripts/importShops/conversionSummary';
 import { convertObjects } from '../../../scripts/importShops/convertObjects';
 import { readExportFile } from '../../../scripts/importShops/readExportFile';
@@ -30,6 +31,11 @@ export async function seedDemoShops({ db, now }: ServiceContext): Promise<Shop[]
     priceReports: generated.priceReports.filter((report) => report.reportedAtMs >= cutoffMs),
   }));
   await writeShops(db, [...fixedShops, ...shopsWithRecentReports]);
+
+  // The later seed steps change these shops.
+  const batch = db.batch();
+  for (const { shop } of featuredShops) markShopChanged(db, batch, shop.id);
+  await batch.commit();
   return featuredShops.map(({ shop }) => shop);
 }
 

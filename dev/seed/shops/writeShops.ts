@@ -1,9 +1,11 @@
+import { groupShopsByTileId, ROOT_TILE_ID_LENGTH, summarizeShop } from '@drehpunkt/domain';
 import {
   getMenuItemCollection,
   getOpeningHoursCollection,
   getPriceReportCollection,
   getShopCollection,
 } from '@drehpunkt/functions/src/services/collections';
+import { readManifest, replaceAreas } from '@drehpunkt/functions/src/services/tiles/tileDocuments';
 import type { Firestore } from 'firebase-admin/firestore';
 import { processInChunks } from '../../../scripts/processInChunks';
 import type { GeneratedShop } from './menus';
@@ -11,7 +13,7 @@ import type { GeneratedShop } from './menus';
 /** About 500 documents. */
 const SHOPS_PER_BATCH = 100;
 
-/** Writes no change markers: in a database without tiles, `publishShopTiles` reads all shops. */
+/** Fills an empty database. It also writes the tiles, for which `publishShopTiles` would read every shop back. */
 export async function writeShops(db: Firestore, shops: GeneratedShop[]): Promise<void> {
   await processInChunks(shops, SHOPS_PER_BATCH, async (chunk) => {
     const batch = db.batch();
@@ -23,4 +25,7 @@ export async function writeShops(db: Firestore, shops: GeneratedShop[]): Promise
     }
     await batch.commit();
   });
+
+  const summaries = shops.map(({ shop, hours }) => summarizeShop(shop, hours));
+  await replaceAreas(db, await readManifest(db), groupShopsByTileId(summaries, ROOT_TILE_ID_LENGTH));
 }
