@@ -137,7 +137,7 @@ captureAllVariants('first visit', async ({ page, t, launchApp, saveScreenshot })
   await launchApp({ userId, route: { name: 'LogVisit', params: { shopId } } });
   await form.rateVealDoner();
   await form.saveVisit();
-  await page.getByRole('button', { name: t('visit.saved.reportMenuItems') }).waitFor();
+  await page.getByRole('heading', { name: t('achievements.titles.first-visit') }).waitFor();
   await saveScreenshot('visit-saved-first');
 });
 

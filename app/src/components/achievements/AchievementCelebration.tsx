@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useProfile } from '../../api/profiles';
 import { joinDetails } from '../../i18n/textFormat';
 import { useCurrentUser } from '../../session/sessionStore';
@@ -15,6 +15,9 @@ import { Screen } from '../layout/Screen';
 import { AchievementDescription } from './AchievementDescription';
 import { CelebrationBackdrop, CelebrationBadge } from './CelebrationArtwork';
 import { NextAchievementCard } from './NextAchievementCard';
+
+/** In a shorter window, the next achievement would push the screen's action out of view. */
+const MIN_HEIGHT_FOR_NEXT_ACHIEVEMENT_DP = 760;
 
 interface AchievementCelebrationProps {
   /** What the current user has just earned. */
@@ -42,6 +45,7 @@ export function AchievementCelebration({ code, footer, children }: AchievementCe
 
 function CelebrationContent({ userId, code }: { userId: string; code: AchievementCode }): ReactNode {
   const { t } = useTranslation();
+  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_NEXT_ACHIEVEMENT_DP;
   const { data } = useProfile(userId);
   // A cached profile that predates `code` would propose it as the next achievement.
   const profile = data?.achievementCodes.includes(code) ? data : undefined;
@@ -61,7 +65,7 @@ function CelebrationContent({ userId, code }: { userId: string; code: Achievemen
         </HighlightedText>
         <AchievementDescription code={code} />
       </Column>
-      {profile && <NextAchievementCard profile={profile} />}
+      {profile && isTall && <NextAchievementCard profile={profile} />}
     </Column>
   );
 }
