@@ -25,7 +25,7 @@ describe('a first import', () => {
     expect(await readAllDocuments()).toEqual({
       [SHOP_PATH]: expect.objectContaining({ name: 'Öz Döner', status: 'active', halal: true }),
       [HOURS_PATH]: createDailyHoursFixture('11:00', '02:00'),
-      [`shopChanges/${SHOP_ID}`]: { changeId: expect.any(String) },
+      [`shopChanges/${SHOP_ID}`]: { changeId: expect.any(String), affectsPriceIndex: true },
     });
   });
 

@@ -35,7 +35,7 @@ export function storePendingShop(context: ServiceContext, author: Author, propos
     quota.incrementCounter();
     transaction.create(getShopCollection(db).doc(id), shop);
     transaction.create(getOpeningHoursCollection(db).doc(id), { intervals, closureDays: [] });
-    markShopChanged(db, transaction, id);
+    markShopChanged(db, transaction, id, { affectsPriceIndex: false });
     transaction.create(reference, {
       ...createPendingFields(id, author, now),
       ...createShopReference(shop),

@@ -27,7 +27,7 @@ export async function approveShop(scope: TransactionScope, { shopId, userId }: S
 export function rejectShop({ db, transaction }: TransactionScope, { shopId }: ShopSubmission): void {
   transaction.delete(getShopCollection(db).doc(shopId));
   transaction.delete(getOpeningHoursCollection(db).doc(shopId));
-  markShopChanged(db, transaction, shopId);
+  markShopChanged(db, transaction, shopId, { affectsPriceIndex: false });
 }
 
 export async function approveMenuItem(scope: TransactionScope, submission: MenuItemSubmission): Promise<void> {

@@ -14,7 +14,7 @@ import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore'
 import { getCollection, type Collection } from '../../integrations/firestore';
 import { getShopCollection } from '../collections';
 import type { ServiceContext } from '../context';
-import { readManifest } from '../tiles/tileDocuments';
+import { getPriceIndexBuildReference } from './priceIndexBuild';
 
 /** A queued write holds its encoded document, which takes many times the memory of the area. */
 const MAX_PENDING_WRITE_COUNT = 20;
@@ -23,32 +23,24 @@ interface StoredPriceArea extends PriceArea {
   contentHash: string;
 }
 
-/** The document `priceIndexBuilds/latest`: the inputs of the last completed rebuild. */
-interface PriceIndexBuild {
-  tileRevision: number;
-  month: string;
-}
-
 function getPriceIndexCollection(db: Firestore): Collection<StoredPriceArea> {
   return getCollection(db, 'priceIndex');
 }
 
-/**
- * Recomputes the index if a shop has changed or a month has begun; otherwise it costs two reads. Every shop write
- * raises the tile manifest's revision once it is published, so no writer has to update a shared document.
- */
+/** Recomputes the index if a rebuild was requested or a month has begun; otherwise it costs one read. */
 export async function rebuildPriceIndex({ db, now }: Pick<ServiceContext, 'db' | 'now'>): Promise<void> {
-  const buildReference = getCollection<PriceIndexBuild>(db, 'priceIndexBuilds').doc('latest');
-  const lastBuild = (await buildReference.get()).data();
-  // Read before the shops, so that a change during this run causes another one.
-  const build = { tileRevision: (await readManifest(db)).manifest.revision, month: getBerlinMonth(now) };
-  if (lastBuild?.tileRevision === build.tileRevision && lastBuild.month === build.month) return;
+  const buildReference = getPriceIndexBuildReference(db);
+  // Read before the shops, so that a request during this run causes another one.
+  const build = (await buildReference.get()).data();
+  const requestId = build?.requestId ?? null;
+  const month = getBerlinMonth(now);
+  if (build?.completedRequestId === requestId && build.month === month) return;
 
   const months = listTrendMonths(now);
   const storedHashes = await readContentHashes(db);
   const areas = computePriceIndex(await readIndexedShops(db, months), months);
   await writeChangedAreas(db, areas, storedHashes, now);
-  await buildReference.set(build);
+  await buildReference.set({ completedRequestId: requestId, month }, { merge: true });
 }
 
 async function readContentHashes(db: Firestore): Promise<Map<string, string>> {

@@ -8,6 +8,8 @@ import {
   type MenuItem,
   type PriceReport,
   type PriceSample,
+  type Shop,
+  type ShopPrices,
 } from '@drehpunkt/domain';
 import { getMenuItemCollection, getPriceReportCollection } from '../collections';
 import { updateShop } from '../shops/shopDocuments';
@@ -33,7 +35,7 @@ export interface PriceUpdate {
  * without changes applies expiry. It reads and then writes: call it once a transaction, after the last other read.
  */
 export async function applyPriceUpdate(scope: TransactionScope, state: PriceState, update: PriceUpdate): Promise<void> {
-  const { db, transaction, now } = scope;
+  const { now } = scope;
   const { shop } = state;
   const addedReports = update.addedReports?.map(createPriceSample) ?? [];
   const changedReports = [...(update.removedReports ?? []), ...addedReports];
@@ -49,7 +51,7 @@ export async function applyPriceUpdate(scope: TransactionScope, state: PriceStat
   writeReports(scope, shop.id, update);
   writeRecentReports(scope, shop.id, reports);
   writeMenu(scope, state, menuItems, menuReports);
-  updateShop(db, transaction, shop.id, {
+  writeShopFields(scope, shop, {
     ...currentPrices,
     monthlyPrices: updateMonthlyPrices(shop.monthlyPrices, reports, changedMonths, now),
     menuMeats: MEATS.filter((meat) => menuItems.some((menuItem) => menuItem.meat === meat)),
@@ -66,6 +68,17 @@ export async function applyPriceUpdate(scope: TransactionScope, state: PriceStat
       priceCents,
     });
   }
+}
+
+/** Omits unchanged döner prices, because writing them would schedule a rebuild of the price index. */
+function writeShopFields(
+  { db, transaction }: TransactionScope,
+  shop: Shop,
+  fields: ShopPrices & Pick<Shop, 'menuMeats'>,
+): void {
+  const { price, monthlyPrices, ...otherFields } = fields;
+  const hasEqualPrices = isDeepStrictEqual(price, shop.price) && isDeepStrictEqual(monthlyPrices, shop.monthlyPrices);
+  updateShop(db, transaction, shop.id, hasEqualPrices ? otherFields : fields);
 }
 
 function listUpdatedMenuItems(state: PriceState, { addedMenuItem, removedMenuItemId }: PriceUpdate): MenuItem[] {

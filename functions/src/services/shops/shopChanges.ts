@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, SetOptions } from 'firebase-admin/firestore';
 import { getCollection, type Collection } from '../../integrations/firestore';
 
 /** The document `shopChanges/{shopId}`, which exists until `publishShopTiles` has published the shop. */
 export interface ShopChange {
   /** Random, so that every write changes the document's update time. */
   changeId: string;
+  /** Present if any of the unpublished writes affects the price index. */
+  affectsPriceIndex?: true;
 }
 
 /** A transaction, a batch or a bulk writer. */
 interface DocumentWriter {
-  set(reference: DocumentReference<ShopChange>, data: ShopChange): unknown;
+  set(reference: DocumentReference<ShopChange>, data: ShopChange, options: SetOptions): unknown;
 }
 
 export function getShopChangeCollection(db: Firestore): Collection<ShopChange> {
@@ -18,6 +20,12 @@ export function getShopChangeCollection(db: Firestore): Collection<ShopChange> {
 }
 
 /** Must accompany every write to a shop or to its opening hours. */
-export function markShopChanged(db: Firestore, writer: DocumentWriter, shopId: string): void {
-  writer.set(getShopChangeCollection(db).doc(shopId), { changeId: randomUUID() });
+export function markShopChanged(
+  db: Firestore,
+  writer: DocumentWriter,
+  shopId: string,
+  { affectsPriceIndex = true } = {},
+): void {
+  const change: ShopChange = { changeId: randomUUID(), ...(affectsPriceIndex && { affectsPriceIndex }) };
+  writer.set(getShopChangeCollection(db).doc(shopId), change, { merge: true });
 }

@@ -10,6 +10,7 @@ import {
 } from '@drehpunkt/domain';
 import { GrpcStatus, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { ServiceContext } from '../context';
+import { requestPriceIndexRebuild } from '../priceIndex/priceIndexBuild';
 import { getShopChangeCollection, type ShopChange } from '../shops/shopChanges';
 import { readAllShopSummaries, readPages, readShopSummaries } from './shopSummaries';
 import { readManifest, readTileShops, replaceAreas, type ManifestSnapshot } from './tileDocuments';
@@ -43,6 +44,12 @@ async function deleteChanges(db: Firestore, changes: QueryDocumentSnapshot<ShopC
     }
   });
   await Promise.all([...deletions, writer.close()]);
+}
+
+/** Requests the rebuild on behalf of the writers, so that their transactions do not contend for one document. */
+async function completeChanges(db: Firestore, changes: QueryDocumentSnapshot<ShopChange>[]): Promise<void> {
+  if (changes.some((change) => change.data().affectsPriceIndex)) await requestPriceIndexRebuild(db);
+  await deleteChanges(db, changes);
 }
 
 /** Nothing records the previous position of a moved or deleted shop, so this searches every tile. */
@@ -91,7 +98,7 @@ async function publishAllShops(db: Firestore, snapshot: ManifestSnapshot): Promi
 export async function rebuildShopTiles(db: Firestore): Promise<void> {
   const changes = await getShopChangeCollection(db).get();
   await retryOnConflict(db, (snapshot) => publishAllShops(db, snapshot));
-  await deleteChanges(db, changes.docs);
+  await completeChanges(db, changes.docs);
 }
 
 /** Publishes every change made before the call. Without a manifest of the current format, it rebuilds all tiles. */
@@ -102,6 +109,6 @@ export async function publishShopTiles({ db }: ServiceContext): Promise<void> {
   for await (const changes of readPages(getShopChangeCollection(db))) {
     const shopIds = changes.map((change) => change.id);
     await retryOnConflict(db, (snapshot) => publishShops(db, snapshot, shopIds));
-    await deleteChanges(db, changes);
+    await completeChanges(db, changes);
   }
 }
