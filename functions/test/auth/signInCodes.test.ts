@@ -67,6 +67,14 @@ describe('requestSignInCode', () => {
     await expectErrorCode(requestCode(EMAIL, { 'x-forwarded-for': '192.0.2.1' }), 'code-network-limit');
   });
 
+  it('counts the addresses of an IPv6 /64 network together', async () => {
+    for (let index = 0; index < 60; index++) {
+      await requestCode(`user${index}@example.org`, { 'x-forwarded-for': `2001:db8::${index}` });
+    }
+
+    await expectErrorCode(requestCode(EMAIL, { 'x-forwarded-for': '2001:db8::ffff' }), 'code-network-limit');
+  });
+
   it('allows an immediate retry after a delivery failure', async () => {
     jest.spyOn(backend.context.mailSender, 'sendMail').mockRejectedValueOnce(new Error('Connection refused'));
     await expectErrorCode(requestCode(), 'mail-delivery-failed');

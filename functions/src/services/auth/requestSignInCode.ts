@@ -6,10 +6,11 @@ import type { ServiceContext } from '../context';
 import { requireQuota, type RateLimit } from '../rateLimits';
 import { getSignInCodeCollection, hashEmail } from './authCollections';
 import { computeKeyedHash } from './keyedHash';
+import { getNetworkAddress } from './networkAddress';
 import { createSignInMail } from './signInMail';
 
 const EMAIL_LIMIT: RateLimit = { errorCode: 'code-hourly-limit', maxCount: LIMITS.signInCodesPerHour, period: 'hour' };
-const IP_LIMIT: RateLimit = {
+const NETWORK_LIMIT: RateLimit = {
   errorCode: 'code-network-limit',
   maxCount: LIMITS.signInCodesPerIpPerHour,
   period: 'hour',
@@ -37,6 +38,7 @@ export async function requestSignInCode(
 async function storeCode(context: ServiceContext, ipAddress: string, email: string, code: string): Promise<void> {
   const { db, now, signInSecret } = context;
   const reference = getSignInCodeCollection(db).doc(hashEmail(email));
+  const networkHash = computeKeyedHash(signInSecret, getNetworkAddress(ipAddress));
 
   await db.runTransaction(async (transaction) => {
     const previous = (await transaction.get(reference)).data();
@@ -44,10 +46,10 @@ async function storeCode(context: ServiceContext, ipAddress: string, email: stri
       throw new AppError('code-interval-limit', `The previous code is under ${LIMITS.signInCodeIntervalSeconds} s old`);
     }
     const emailQuota = await requireQuota(context, transaction, EMAIL_LIMIT, hashEmail(email));
-    const ipQuota = await requireQuota(context, transaction, IP_LIMIT, computeKeyedHash(signInSecret, ipAddress));
+    const networkQuota = await requireQuota(context, transaction, NETWORK_LIMIT, networkHash);
 
     emailQuota.incrementCounter();
-    ipQuota.incrementCounter();
+    networkQuota.incrementCounter();
     transaction.set(reference, {
       codeHash: computeKeyedHash(signInSecret, email, code),
       createdAtMs: now.getTime(),
