@@ -15,6 +15,19 @@ function failFirstSend(userIds: string[]) {
   };
 }
 
+/** Runs `task-1` up to its message to `userId`. That message never completes, as if the process had crashed. */
+function runUntilCrash(userId: string) {
+  return new Promise<void>((resolve) => {
+    const crashingBackend = createTestBackend();
+    crashingBackend.context.pushSender.send = async (recipientId) => {
+      if (recipientId !== userId) return;
+      resolve();
+      await new Promise(() => {});
+    };
+    void runDeliveryTask(crashingBackend, PRICE_EVENT, 'task-1');
+  });
+}
+
 beforeEach(async () => {
   backend = createTestBackend();
   await seedShop();
@@ -76,6 +89,15 @@ describe('retries', () => {
     await runDeliveryTask(backend, PRICE_EVENT, 'task-1');
 
     expect(listRecipientIds(backend)).toEqual(createUserIds(120));
+  });
+
+  it('resumes with the page during which an attempt crashed', async () => {
+    await seedWatchers(createUserIds(250));
+    await runUntilCrash('user-0199');
+
+    await runDeliveryTask(backend, PRICE_EVENT, 'task-1');
+
+    expect(listRecipientIds(backend)).toEqual(createUserIds(250).slice(100));
   });
 
   it('sends nothing when a completed task is dispatched again', async () => {

@@ -25,7 +25,8 @@ export function getDeliveryCollection(db: Firestore): Collection<DeliveryProgres
 
 /**
  * Rejects if any recipient failed, so that the task queue retries for those recipients.
- * Progress is saved before each page is sent: a crash can lose that page, but never repeats it.
+ * Progress is saved after each page, so the retry of a crashed attempt repeats at most one page and loses none.
+ * A repeated message has the collapse id of the first, which it replaces on the device.
  */
 export async function deliverNotification(
   context: ServiceContext,
@@ -51,10 +52,10 @@ export async function deliverNotification(
       pageUserIds = await readAudiencePage(db, notification.audience, cursor);
       cursor = pageUserIds.at(-1) ?? cursor;
     }
-    await progressReference.set({ cursor, failedUserIds: [...retryUserIds, ...failedUserIds], expiresAt });
 
     const recipientIds = pageUserIds.filter((userId) => userId !== event.actorId);
     failedUserIds.push(...(await sendToUsers(context, notification, recipientIds)));
+    await progressReference.set({ cursor, failedUserIds: [...retryUserIds, ...failedUserIds], expiresAt });
   } while (pageUserIds.length > 0);
 
   if (failedUserIds.length > 0) {
