@@ -1,3 +1,4 @@
 export * from './contract';
+export * from './identity';
 export * from './schemas';
 export * from './user';

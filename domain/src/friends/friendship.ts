@@ -1,4 +1,4 @@
-import type { User } from '../auth';
+import { getVisibleIdentity, type User } from '../auth';
 
 /** What a stranger may see of a user. The display name is left out, because it would link the handle to reviews. */
 export type UserSummary = Pick<User, 'handle' | 'avatarPhotoId'>;
@@ -35,8 +35,8 @@ export function getOtherUserId({ requesterId, addresseeId }: Friendship, userId:
   return requesterId === userId ? addresseeId : requesterId;
 }
 
-export function summarizeUser({ handle, avatarPhotoId }: User): UserSummary {
-  return { handle, avatarPhotoId };
+export function summarizeUser(user: User): UserSummary {
+  return { handle: user.handle, avatarPhotoId: getVisibleIdentity(user).avatarPhotoId };
 }
 
 export function createFriendRequest(requester: User, addressee: User, now: Date): FriendRequest {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { decodeTilePayload } from '@drehpunkt/domain';
+import { getPublicPhotoUrl } from '../../src/services/media/getPublicPhotoUrl';
 import { seedPhoto } from '../media/photoFixtures';
 import { readCollection, seedUser } from '../support/documents';
 import { createVisitBackend } from '../visits/visitFixtures';
@@ -53,6 +54,15 @@ export async function createModerationBackend(createBackend = createVisitBackend
       const [{ id }] = await readCollection('claims');
       return { kind: 'claim', id };
     },
+    async setAvatar(id: string) {
+      await seedPhoto({ id, purpose: 'avatar' });
+      await backend.callFunction('updateProfile', 'alice', { displayName: 'Alice', avatarPhotoId: id });
+    },
+    isPhotoServed: (id: string) =>
+      getPublicPhotoUrl(backend.context, { id, size: 'full' }).then(
+        () => true,
+        () => false,
+      ),
     async listPublishedShopIds() {
       await backend.runSchedule('publishShopTiles');
       const tiles = (await readCollection('shopTiles')).filter(({ payload }) => payload);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   AppError,
+  getVisibleIdentity,
   LIMITS,
   summarizeUser,
   type BlockedUser,
@@ -80,7 +81,7 @@ export async function listBlockedUsers({ db }: ServiceContext, caller: User): Pr
 }
 
 function createBlockedUser({ blockId, createdAtMs, source }: UserBlock, user: User): BlockedUser {
-  if (source === 'review') return { blockId, createdAtMs, source, displayName: user.displayName };
+  if (source === 'review') return { blockId, createdAtMs, source, displayName: getVisibleIdentity(user).displayName };
   return { blockId, createdAtMs, source, ...summarizeUser(user) };
 }
 

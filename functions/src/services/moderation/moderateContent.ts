@@ -10,6 +10,8 @@ import {
 import { FieldValue } from 'firebase-admin/firestore';
 import { getNewsCollection, getOfferCollection, getOwnerReplyCollection, getUserCollection } from '../collections';
 import type { ServiceContext } from '../context';
+import { requireDocument } from '../documentReads';
+import { updateIdentity } from '../profile/updateIdentity';
 import { updateShop } from '../shops/shopDocuments';
 import { runInTransaction, type TransactionScope } from '../transactionScope';
 import { hideVisit, restoreVisit } from '../visits/visitModeration';
@@ -47,7 +49,8 @@ export async function applyContentAction(
     writeLogEntry(scope, moderator, { action, subject: target, shopId, userId: author?.id ?? null, reason });
   } else if (author) {
     if (author.id === moderator.id) throw new AppError('own-suspension', `userId ${author.id} is the caller`);
-    scope.transaction.update(getUserCollection(scope.db).doc(author.id), { isSuspended: action === 'suspend' });
+    const user = await requireDocument(scope, getUserCollection(scope.db), author.id);
+    await updateIdentity(scope, user, { isSuspended: action === 'suspend' });
     writeLogEntry(scope, moderator, { action, subject: { kind: 'user' }, shopId, userId: author.id, reason });
   }
 }

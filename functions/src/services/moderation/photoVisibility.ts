@@ -1,8 +1,8 @@
 import { AppError, DAY_MS, HIDDEN_PHOTO_RETENTION_DAYS } from '@drehpunkt/domain';
-import { getProfileCollection, getUserCollection } from '../collections';
+import { getUserCollection } from '../collections';
 import { requireDocument } from '../documentReads';
-import { prepareRequestAvatarUpdate } from '../friends/requestAvatars';
 import { createPhotoReference, getPhotoCollection, type StoredPhoto } from '../media/photoDocuments';
+import { updateIdentity } from '../profile/updateIdentity';
 import type { TransactionScope } from '../transactionScope';
 import { removeVisitPhoto, restoreVisitPhoto } from '../visits/visitModeration';
 
@@ -31,14 +31,9 @@ export async function setPhotoHidden(scope: TransactionScope, photoId: string, i
 async function setAvatarHidden(scope: TransactionScope, photo: StoredPhoto, isHidden: boolean): Promise<void> {
   const { db, transaction } = scope;
   const user = await requireDocument(scope, getUserCollection(db), photo.userId);
-  const requestAvatars = await prepareRequestAvatarUpdate(db, transaction, user.id);
-  if (!isHidden) {
-    if (user.avatarPhotoId !== null) throw new AppError('photo-replaced', `userId ${user.id} has another avatar`);
-    transaction.update(getPhotoCollection(db).doc(photo.id), { status: 'attached', expiresAtMs: null });
-  }
+  if (isHidden) return updateIdentity(scope, user, { avatarPhotoId: null });
 
-  const fields = { avatarPhotoId: isHidden ? null : photo.id };
-  requestAvatars.writeAvatar(fields.avatarPhotoId);
-  transaction.update(getUserCollection(db).doc(user.id), fields);
-  transaction.update(getProfileCollection(db).doc(user.id), fields);
+  if (user.avatarPhotoId !== null) throw new AppError('photo-replaced', `userId ${user.id} has another avatar`);
+  await updateIdentity(scope, user, { avatarPhotoId: photo.id });
+  transaction.update(getPhotoCollection(db).doc(photo.id), { status: 'attached', expiresAtMs: null });
 }

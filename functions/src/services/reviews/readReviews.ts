@@ -1,4 +1,4 @@
-import { createReview, type Review, type Visit } from '@drehpunkt/domain';
+import { createReview, getVisibleIdentity, type Review, type Visit } from '@drehpunkt/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getOwnerReplyCollection, getUserCollection } from '../collections';
 
@@ -15,5 +15,6 @@ async function readReview(db: Firestore, visit: Visit, callerId: string | null):
   ]);
   const author = authorSnapshot.data();
   if (!author) return null;
-  return createReview({ visit, displayName: author.displayName, reply: replySnapshot.data(), callerId });
+  const { displayName } = getVisibleIdentity(author);
+  return createReview({ visit, displayName, reply: replySnapshot.data(), callerId });
 }
