@@ -19,6 +19,10 @@ export async function exitWithError(error: unknown): Promise<void> {
   await exitProcess(1);
 }
 
+/**
+ * Requires `node --import tsx`. The `tsx` command kills a process that does not acknowledge a signal within 60 ms, as
+ * during the seed, which skips the cleanups and leaves the servers running.
+ */
 export function exitOnSignals(exitCode: number): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => exitProcess(exitCode));

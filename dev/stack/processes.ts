@@ -40,8 +40,9 @@ export async function startServer({ name, command, args, env, isReady }: ServerD
 
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isReady(readFileSync(logPath, 'utf8')))) {
-    if (Date.now() > deadlineMs)
+    if (Date.now() > deadlineMs) {
       throw new Error(`${name} was not ready after ${STARTUP_TIMEOUT_MS} ms. See ${logPath}`);
+    }
     await sleep(POLL_INTERVAL_MS);
   }
 }
