@@ -1,4 +1,4 @@
-import { AMENITIES, type OpeningHours, type Shop } from '@drehpunkt/domain';
+import { AMENITIES, isAttributeKnown, type OpeningHours, type Shop } from '@drehpunkt/domain';
 
 const IMPORTED_FACTS = ['name', 'position', 'address', 'hours', 'meats', ...AMENITIES] as const;
 type ImportedFact = (typeof IMPORTED_FACTS)[number];
@@ -17,10 +17,8 @@ function isFactKnown({ shop, hours }: ShopWithHours, fact: ImportedFact): boolea
       return shop.street !== '' || shop.postcode !== '';
     case 'hours':
       return hours.intervals.length > 0;
-    case 'meats':
-      return shop.meats.length > 0;
     default:
-      return shop[fact] !== null;
+      return isAttributeKnown(shop[fact]);
   }
 }
 

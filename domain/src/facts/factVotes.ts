@@ -1,4 +1,4 @@
-import { SAUCES, type Amenity, type Sauce, type Shop } from '../shops';
+import { isAttributeKnown, SAUCES, type Amenity, type Sauce, type Shop } from '../shops';
 
 const MIN_AGREEING_VOTES = 2;
 
@@ -22,7 +22,7 @@ export interface FactVote {
 /** Returns the unknown facts that a vote can set and that `ownAnswers` does not cover. */
 export function listUnansweredFacts(shop: Shop, ownAnswers: FactAnswers): VotableFact[] {
   return VOTABLE_FACTS.filter(
-    (fact) => !isFactKnown(shop, fact) && !isFactLocked(shop, fact) && ownAnswers[fact] === undefined,
+    (fact) => !isAttributeKnown(shop[fact]) && !isFactLocked(shop, fact) && ownAnswers[fact] === undefined,
   );
 }
 
@@ -35,19 +35,15 @@ export function applyFactVotes(shop: Shop, votes: FactAnswers[], previousVotes: 
   const previousConsensus = computeConsensus(previousVotes);
   const factSources = { ...shop.factSources };
   const communityFacts = VOTABLE_FACTS.filter((fact) =>
-    isFactKnown(consensus, fact)
+    isAttributeKnown(consensus[fact])
       ? !isFactLocked(shop, fact)
-      : factSources[fact] === 'community' && isFactKnown(previousConsensus, fact),
+      : factSources[fact] === 'community' && isAttributeKnown(previousConsensus[fact]),
   );
   for (const fact of communityFacts) {
-    if (isFactKnown(consensus, fact)) factSources[fact] = 'community';
+    if (isAttributeKnown(consensus[fact])) factSources[fact] = 'community';
     else delete factSources[fact];
   }
   return { ...Object.fromEntries(communityFacts.map((fact) => [fact, consensus[fact]])), factSources };
-}
-
-function isFactKnown(facts: Pick<Shop, VotableFact>, fact: VotableFact): boolean {
-  return fact === 'sauces' ? facts.sauces.length > 0 : facts[fact] !== null;
 }
 
 function isFactLocked({ factSources }: Shop, fact: VotableFact): boolean {

@@ -1,5 +1,5 @@
 import { array, boolean, object, string } from 'yup';
-import { AMENITIES, MEATS, SAUCES, type Amenity, type FactSource, type Shop } from '../shops';
+import { AMENITIES, isAttributeKnown, MEATS, SAUCES, type Amenity, type FactSource, type Shop } from '../shops';
 
 /** An empty list or a `null` amenity is unknown. */
 export type ShopFacts = Pick<Shop, 'meats' | 'sauces' | Amenity>;
@@ -44,8 +44,7 @@ export function createFactFields(
 ): ShopFacts & Pick<Shop, 'factSources'> {
   const factSources = { ...previousSources };
   for (const fact of ['meats', 'sauces', ...AMENITIES] as const) {
-    const value = facts[fact];
-    if (Array.isArray(value) ? value.length > 0 : value !== null) factSources[fact] = source;
+    if (isAttributeKnown(facts[fact])) factSources[fact] = source;
     else delete factSources[fact];
   }
   return { ...selectShopFacts(facts), factSources };

@@ -10,6 +10,11 @@ export type Amenity = (typeof AMENITIES)[number];
 /** `null` means unknown. */
 export type Amenities = Record<Amenity, boolean | null>;
 
+/** An empty list of meats or sauces is unknown, as is a `null` amenity. */
+export function isAttributeKnown(value: Meat[] | Sauce[] | boolean | null): boolean {
+  return Array.isArray(value) ? value.length > 0 : value !== null;
+}
+
 /** ISO 3166-2 codes, in the order of the first two digits (01 to 16) of the municipality key. */
 // prettier-ignore
 export const STATE_CODES = [
