@@ -3,6 +3,7 @@ import { getBerlinDate } from '@drehpunkt/domain';
 import { PRICE_EVENT, runDeliveryTask } from '../notifications/deliverySupport';
 import { readCollection, seedDocument, seedShop, seedUser } from '../support/documents';
 import { db } from '../support/testProject';
+import { createVisitRequest } from '../visits/visitFixtures';
 import { IDENTITY } from './accountBackend';
 
 const OTHER_HANDLES = ['friend', 'requester', 'addressee', 'reviewer', 'blocker', 'moderator'];
@@ -31,13 +32,8 @@ export async function seedCompleteAccount(backend) {
   return userId;
 }
 
-export function createVisitRequest(backend, overrides = {}) {
-  const visitedAtMs = backend.context.now.getTime();
-  return { id: randomUUID(), shopId: 'shop-1', menuItemId: 'doner-veal', stars: 5, visitedAtMs, ...overrides };
-}
-
 function logVisit(backend, userId, overrides) {
-  return backend.callFunction('logVisit', userId, createVisitRequest(backend, overrides));
+  return backend.callFunction('logVisit', userId, createVisitRequest({ stars: 5, ...overrides }));
 }
 
 function approveItem(backend, kind, id) {

@@ -3,7 +3,8 @@ import { deleteUserRelationships, listUserRelationships } from '../../src/servic
 import { readCollection, readDocument, seedShop, seedVisit } from '../support/documents';
 import { expectErrorCode } from '../support/testBackend';
 import { db } from '../support/testProject';
-import { createFriendBackend, createUserIds, readFriendIds } from './friendBackend';
+import { createUserIds } from '../support/userIds';
+import { createFriendBackend, readFriendIds } from './friendBackend';
 
 const BLOCK_FIELDS = { blockId: expect.stringMatching(/^[\da-f-]{36}$/), createdAtMs: NOW.getTime() };
 

@@ -4,8 +4,8 @@ import { fetchLatestShopVisits, fetchProfiles } from '@drehpunkt/app/src/api/fri
 import { createRandom } from '../../../dev/seed/shops/random';
 import { readDocument, seedDocument, seedUser } from '../support/documents';
 import { db } from '../support/testProject';
+import { createUserIds } from '../support/userIds';
 import { createClientBackend, openFeed, seedVisits } from './feedClient';
-import { createUserIds } from './friendBackend';
 
 /** Each reader has a new client, whose cache holds no documents of earlier tests. */
 async function createReader(friendIds) {
@@ -110,10 +110,10 @@ it('fetches the profiles of the user and 60 friends', async () => {
 it("finds each friend's latest visit to a shop behind a frequent visitor's", async () => {
   const friendIds = createUserIds(30);
   const { client } = await createReader(friendIds);
-  const visitIds = await seedFeed([...Array(25).fill('user0'), 'user1']);
+  const visitIds = await seedFeed([...Array(25).fill(friendIds[0]), friendIds[1]]);
   await seedVisits([
-    { id: 'hidden', userId: 'user2', hidden: true },
-    { id: 'other-shop', userId: 'user3', shopId: 'shop-2' },
+    { id: 'hidden', userId: friendIds[2], hidden: true },
+    { id: 'other-shop', userId: friendIds[3], shopId: 'shop-2' },
   ]);
 
   expect(await fetchLatestShopVisits(client, 'shop-1', friendIds)).toMatchObject([

@@ -1,10 +1,6 @@
 import { readDocument, seedUser } from '../support/documents';
 import { createTestBackend } from '../support/testBackend';
 
-export function createUserIds(count: number) {
-  return Array.from({ length: count }, (_, index) => `user${index}`);
-}
-
 /** Returns the `friendIds` of `alice` and of `bob`. */
 export function readFriendIds() {
   return Promise.all(['alice', 'bob'].map(async (userId) => (await readDocument(`users/${userId}`)).friendIds));

@@ -4,7 +4,8 @@ import { seedPhoto } from '../media/photoFixtures';
 import { readCollection, readDocument, seedDocument, seedUser } from '../support/documents';
 import { expectErrorCode } from '../support/testBackend';
 import { db } from '../support/testProject';
-import { createFriendBackend, createUserIds, readFriendIds } from './friendBackend';
+import { createUserIds } from '../support/userIds';
+import { createFriendBackend, readFriendIds } from './friendBackend';
 
 let backend;
 

@@ -1,7 +1,8 @@
 import { seedShop } from '../support/documents';
 import { createTestBackend } from '../support/testBackend';
 import { db } from '../support/testProject';
-import { createUserIds, listRecipientIds, PRICE_EVENT, runDeliveryTask, seedWatchers } from './deliverySupport';
+import { createUserIds } from '../support/userIds';
+import { listRecipientIds, PRICE_EVENT, runDeliveryTask, seedWatchers } from './deliverySupport';
 
 let backend;
 

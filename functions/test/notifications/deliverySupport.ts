@@ -10,10 +10,6 @@ export const PRICE_EVENT = {
   priceCents: 820,
 };
 
-export function createUserIds(userCount: number) {
-  return Array.from({ length: userCount }, (_, index) => `user-${String(index).padStart(4, '0')}`);
-}
-
 /** Creates users who watch `shop-1`. */
 export async function seedWatchers(userIds: string[], userOverrides = {}) {
   const batch = db.batch();
