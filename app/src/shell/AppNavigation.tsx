@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { ConfirmationHost } from '../components/overlays/ConfirmationHost';
+import { ModalProvider } from '../components/overlays/ModalProvider';
 import { ToastHost } from '../components/overlays/ToastHost';
 import { useServices } from '../services/appServices';
 import { useTheme } from '../theme';
@@ -31,11 +31,11 @@ export function AppNavigation({ initialState }: AppNavigationProps): ReactNode {
       theme={navigationTheme}
       direction={isRtl ? 'rtl' : 'ltr'}
     >
-      <PortalProvider>
+      <ModalProvider>
         <StackNavigator />
         <BackgroundTasks />
         <ConfirmationHost />
-      </PortalProvider>
+      </ModalProvider>
       <ToastHost />
     </NavigationContainer>
   );

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { requestConfirmation } from '../../src/components/overlays/confirmationStore';
 import { advanceTimers } from '../support/advanceTimers';
+import { isAriaHidden } from '../support/isAriaHidden';
 import { renderApp } from '../support/renderApp';
 
 async function openConfirmation() {
@@ -53,4 +54,46 @@ it('stacks a reopened confirmation on another sheet without a duplicate key', as
   await openConfirmation();
 
   expect(logError).not.toHaveBeenCalled();
+});
+
+describe('screen readers', () => {
+  it('cannot reach the screen behind an open sheet', async () => {
+    await renderApp();
+    const tab = screen.getByRole('tab', { name: 'Map' });
+
+    await openConfirmation();
+
+    expect(isAriaHidden(tab)).toBe(true);
+  });
+
+  it('reach the screen again when the sheet closes', async () => {
+    const { user } = await renderApp();
+    await openConfirmation();
+
+    await user.press(screen.getByRole('button', { name: 'Yes' }));
+
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeVisible();
+  });
+
+  it('cannot reach a sheet behind another', async () => {
+    const { user } = await renderApp({ route: 'Prices' });
+    await user.press(screen.getByRole('button', { name: 'Find a city' }));
+    const lowerTitle = screen.getByRole('heading', { name: 'Find a city' });
+
+    await openConfirmation();
+
+    expect(isAriaHidden(lowerTitle)).toBe(true);
+  });
+
+  it('reach only the lower sheet when the upper one closes', async () => {
+    const { user } = await renderApp({ route: 'Prices' });
+    const tab = screen.getByRole('tab', { name: 'Map' });
+    await user.press(screen.getByRole('button', { name: 'Find a city' }));
+    await openConfirmation();
+
+    await user.press(screen.getByRole('button', { name: 'Yes' }));
+
+    expect(screen.getByRole('heading', { name: 'Find a city' })).toBeVisible();
+    expect(isAriaHidden(tab)).toBe(true);
+  });
 });

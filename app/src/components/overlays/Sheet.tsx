@@ -10,6 +10,7 @@ import { useDebounce } from 'use-debounce';
 import { createStylesHook, DURATIONS_MS, RADII, SPACING } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Row';
+import { useModalProps } from './modalStore';
 import { useBackHandler } from './useBackHandler';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
@@ -45,9 +46,9 @@ export function Sheet(props: SheetProps): ReactNode {
   if (isOpen !== opening.isOpen) setOpening({ isOpen, count: isOpen ? opening.count + 1 : opening.count });
   if (!isOpen && !wasRecentlyOpen) return null;
 
-  // The panels of all sheets are siblings in the portal host.
+  // The panels of all sheets are siblings in the portal host, which puts a new portal on top.
   return (
-    <Portal>
+    <Portal key={opening.count}>
       <SheetPanel key={`${sheetId}-${opening.count}`} {...props} isOpen={isOpen} />
     </Portal>
   );
@@ -65,6 +66,7 @@ function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const modalProps = useModalProps(isOpen);
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const { scrollViewProps, contentProps } = useFocusedInputScroll(footerHeight);
@@ -80,11 +82,8 @@ function SheetPanel({
 
   return (
     <View
-      role="dialog"
-      // View declares `aria-modal` but does not implement it.
-      accessibilityViewIsModal={isOpen}
+      {...modalProps}
       aria-label={title}
-      aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >

@@ -13,6 +13,7 @@ import { COLORS, SIZES, SPACING, ThemeProvider, useTheme } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Row';
+import { useModalProps } from '../overlays/modalStore';
 import { useBackHandler } from '../overlays/useBackHandler';
 import { PhotoPager } from './PhotoPager';
 
@@ -33,6 +34,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose, onReport }: Photo
   const { language } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const modalProps = useModalProps(isFocused);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   // A live list can lose photos while the viewer is open.
   const index = Math.min(selectedIndex, photoIds.length - 1);
@@ -49,8 +51,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose, onReport }: Photo
     <Portal>
       <ThemeProvider colorScheme="dark" language={language}>
         <View
-          role="dialog"
-          accessibilityViewIsModal
+          {...modalProps}
           aria-label={t('photos.title')}
           onAccessibilityEscape={onClose}
           style={[StyleSheet.absoluteFill, styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
