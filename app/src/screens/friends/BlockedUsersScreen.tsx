@@ -76,20 +76,20 @@ function BlockedUserRow({ blockerId, blockedUser }: { blockerId: string; blocked
       .then(() => showToast(t('friends.blocked.unblocked')), showErrorToast);
   }
 
-  const rowProps = {
-    subtitle: t('friends.blocked.since', { date: formatDate(blockedUser.createdAtMs, 'date') }),
-    trailing: (
-      <Button
-        label={t('friends.blocked.unblock')}
-        variant="secondary"
-        isCompact
-        isLoading={mutation.isPending}
-        onPress={unblockUser}
-      />
-    ),
-  };
-  if (blockedUser.source === 'friendship') return <UserRow user={blockedUser} {...rowProps} />;
-  return <ListRow title={blockedUser.displayName} leading={<Avatar name={blockedUser.displayName} />} {...rowProps} />;
+  const subtitle = t('friends.blocked.since', { date: formatDate(blockedUser.createdAtMs, 'date') });
+  const button = (
+    <Button
+      label={t('friends.blocked.unblock')}
+      variant="secondary"
+      isCompact
+      isLoading={mutation.isPending}
+      onPress={unblockUser}
+    />
+  );
+  if (blockedUser.source === 'friendship') return <UserRow user={blockedUser} subtitle={subtitle} button={button} />;
+
+  const { displayName } = blockedUser;
+  return <ListRow title={displayName} subtitle={subtitle} leading={<Avatar name={displayName} />} trailing={button} />;
 }
 
 const styles = StyleSheet.create({

@@ -57,6 +57,16 @@ describe('handle search', () => {
     expect(sendFriendRequest).toHaveBeenCalledWith({ handle: 'carol' });
   });
 
+  it('keeps a handle of 20 characters on one line', async () => {
+    const searchUsers = () => [{ handle: 'handle_of_twenty_abc', avatarPhotoId: null }];
+    const { user } = await renderFriends({ callables: { searchUsers } });
+
+    await user.paste(screen.getByRole('searchbox'), 'handle');
+
+    const { props } = await screen.findByText(/handle_of_twenty_abc/);
+    expect(props).toMatchObject({ numberOfLines: 1, adjustsFontSizeToFit: true });
+  });
+
   it('prompts for the notification permission after the first request only', async () => {
     const { user, services } = await renderFriends({
       params: { handle: 'carol' },

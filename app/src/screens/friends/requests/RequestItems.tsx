@@ -16,7 +16,7 @@ export function IncomingRequestCard({ request }: { request: FriendRequest }): Re
   const menu = <UserMenu userId={request.requesterId} name={formatHandle(request.requester.handle)} />;
   return (
     <Card style={styles.card}>
-      <UserRow user={request.requester} subtitle={age} trailing={menu} />
+      <UserRow user={request.requester} subtitle={age} menu={menu} />
       <Row gap="sm" align="stretch" style={styles.buttons}>
         <RequestActionButton action="decline" request={request} style={styles.button} />
         <RequestActionButton action="accept" request={request} style={styles.button} />
@@ -31,7 +31,7 @@ export function OutgoingRequestRow({ request }: { request: FriendRequest }): Rea
     <UserRow
       user={request.addressee}
       subtitle={age}
-      trailing={<RequestActionButton action="cancel" request={request} />}
+      button={<RequestActionButton action="cancel" request={request} />}
     />
   );
 }

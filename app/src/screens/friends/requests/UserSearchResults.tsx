@@ -40,7 +40,7 @@ export function UserSearchResults({ user, handlePrefix }: { user: User; handlePr
       ({ requester, addressee }) => requester.handle === handle || addressee.handle === handle,
     );
     if (request) return <PendingUserRow result={result} request={request} />;
-    return <UserRow user={result} trailing={areFriendsKnown && <SendRequestButton key={handle} handle={handle} />} />;
+    return <UserRow user={result} button={areFriendsKnown && <SendRequestButton key={handle} handle={handle} />} />;
   }
 
   const emptyState = (
@@ -72,7 +72,7 @@ function PendingUserRow({ result, request }: { result: UserSummary; request: Fri
     <UserRow
       user={result}
       subtitle={t(isIncoming ? 'friends.requests.received' : 'friends.requests.pending')}
-      trailing={<RequestActionButton key={request.id} action={isIncoming ? 'accept' : 'cancel'} request={request} />}
+      button={<RequestActionButton key={request.id} action={isIncoming ? 'accept' : 'cancel'} request={request} />}
     />
   );
 }
