@@ -20,12 +20,21 @@ export function SyncedVisitResult({ result }: { result: VisitResult }): ReactNod
   const code = earnedAchievementCodes[pageIndex];
   const isLastPage = pageIndex >= earnedAchievementCodes.length - 1;
 
-  const footer = <ResultFooter result={result} onNext={isLastPage ? null : () => setPageIndex(pageIndex + 1)} />;
+  const footer = <ResultFooter onNext={isLastPage ? null : () => setPageIndex(pageIndex + 1)} />;
+  const priceBanner = result.isPriceRefused && (
+    <Banner
+      tone="accent"
+      icon={Euro}
+      title={t('visit.saved.priceRefusedTitle')}
+      message={t('visit.saved.priceRefusedMessage', { shop: visit.shopName })}
+    />
+  );
   const followUpOffers = isLastPage && <FollowUpOffers shopId={visit.shopId} />;
 
   if (code) {
     return (
       <AchievementCelebration key={code} code={code} footer={footer}>
+        {priceBanner}
         {followUpOffers}
       </AchievementCelebration>
     );
@@ -37,7 +46,9 @@ export function SyncedVisitResult({ result }: { result: VisitResult }): ReactNod
         icon={Check}
         title={t('visit.saved.synced.title')}
         message={t('visit.saved.synced.message')}
+        isCompact={result.isPriceRefused}
       >
+        {priceBanner}
         <VisitSummaryCard visit={result.isPriceRefused ? { ...visit, priceCents: null } : visit} />
       </EmptyState>
       {followUpOffers}
@@ -60,20 +71,12 @@ function FollowUpOffers({ shopId }: { shopId: string }): ReactNode {
   );
 }
 
-function ResultFooter({ result, onNext }: { result: VisitResult; onNext: (() => void) | null }): ReactNode {
+function ResultFooter({ onNext }: { onNext: (() => void) | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
 
   return (
     <>
-      {result.isPriceRefused && (
-        <Banner
-          tone="accent"
-          icon={Euro}
-          title={t('visit.saved.priceRefusedTitle')}
-          message={t('visit.saved.priceRefusedMessage', { shop: result.visit.shopName })}
-        />
-      )}
       {onNext && <Button label={t('visit.saved.nextAchievement')} onPress={onNext} />}
       <Button variant="plain" label={t('common.actions.done')} onPress={navigation.goBack} />
     </>

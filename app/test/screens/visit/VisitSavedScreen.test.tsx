@@ -1,6 +1,7 @@
 import { AppError, MINUTE_MS } from '@drehpunkt/domain';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { advanceTimers } from '../../support/advanceTimers';
 import { storeQueuedVisit } from '../../support/storeQueuedVisit';
 import { PLAIN_RESPONSE, renderVisitScreen } from './visitScreenDriver';
@@ -41,6 +42,17 @@ describe('results', () => {
 
     expect(screen.getByText('Saved without the price')).toBeVisible();
   });
+
+  it.each([PLAIN_RESPONSE, FIRST_VISIT_RESPONSE])(
+    'scrolls the price notice with the offers after the achievements $earnedAchievementCodes',
+    async (response) => {
+      await renderQueuedVisit(() => ({ ...response, isPriceRefused: true }));
+
+      const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+
+      expect(within(scrollView).getByText('Saved without the price')).toBeVisible();
+    },
+  );
 
   it.each([
     ['visit-daily-limit', /10 visits a day/],
