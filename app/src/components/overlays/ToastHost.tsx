@@ -5,15 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, DURATIONS_MS, RADII, SPACING } from '../../theme';
 import { TextButton } from '../controls/TextButton';
 import { AppText } from '../display/AppText';
-import { dismissToast, useToastStore } from './toastStore';
+import { dismissToast, useToastStore, type Toast } from './toastStore';
 
 const TOAST_DURATION_MS = 4500;
 const ACTION_TOAST_DURATION_MS = 8000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 84;
-/** Clears the map's search bar and filter chips. */
-const TOP_OFFSET = 118;
 
+/** Dismisses every toast after its duration, and renders those at the bottom edge. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -25,27 +24,32 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-
-  function runAction(): void {
-    dismissToast();
-    toast?.action?.onPress();
-  }
-
-  const offset = toast.edge === 'top' ? { top: insets.top + TOP_OFFSET } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  if (toast?.edge !== 'bottom') return null;
 
   return (
     <KeyboardStickyView
-      enabled={toast.edge === 'bottom'}
-      style={[styles.container, !toast.action && styles.passive, offset]}
+      style={[styles.container, !toast.action && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <Animated.View entering={FadeInDown.duration(DURATIONS_MS.panel)} style={styles.toast}>
-        <AppText variant="caption" color="textInverse" style={styles.message}>
-          {toast.message}
-        </AppText>
-        {toast.action && <TextButton label={toast.action.label} color="textInverse" onPress={runAction} />}
-      </Animated.View>
+      <ToastView {...toast} />
     </KeyboardStickyView>
+  );
+}
+
+export function ToastView({ message, action }: Toast): ReactNode {
+  const styles = useStyles();
+
+  function runAction(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View entering={FadeInDown.duration(DURATIONS_MS.panel)} style={styles.toast}>
+      <AppText variant="caption" color="textInverse" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <TextButton label={action.label} color="textInverse" onPress={runAction} />}
+    </Animated.View>
   );
 }
 

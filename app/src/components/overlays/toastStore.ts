@@ -7,6 +7,7 @@ import type { Action } from '../controls/TextButton';
 export interface Toast {
   message: string;
   action?: Action;
+  /** Only the map has a top edge: it renders the toast in place of its banners. */
   edge: 'top' | 'bottom';
 }
 

@@ -9,11 +9,11 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { MAP_LOGO_HEIGHT_DP } from '../../services/map';
 import { SPACING } from '../../theme';
-import { CatalogBanner } from './CatalogBanner';
 import { NoMatchActions } from './filters/NoMatchActions';
 import { useVisibleShops } from './filters/useVisibleShops';
 import { MapActions } from './MapActions';
 import { MapHeader } from './MapHeader';
+import { MapNotices } from './MapNotices';
 import { RecommendationsButton } from './recommendations/RecommendationsButton';
 import { ShopLink } from './ShopLink';
 import { useOverlayStyles } from './useOverlayStyles';
@@ -57,7 +57,7 @@ export function MapOverlay({ grid, catalog, selectedShop, onOpenShop }: MapOverl
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + SPACING.sm }]}>
       <MapHeader />
-      <CatalogBanner catalog={catalog} />
+      <MapNotices catalog={catalog} />
       <View style={styles.footer}>
         {!selectedShop && !hasNoMatch && <RecommendationsRow />}
         {hasNoMatch ? <NoMatchCard /> : <MapActions grid={grid} catalog={catalog} />}

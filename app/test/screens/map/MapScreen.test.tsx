@@ -1,6 +1,7 @@
 import { AppError, GERMANY_BOUNDS, getBoundsCenter } from '@drehpunkt/domain';
 import { createDailyHoursFixture, createShopSummaryFixture } from '@drehpunkt/domain/test/fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { showToast } from '../../../src/components/overlays/toastStore';
 import { advanceTimers } from '../../support/advanceTimers';
 import { createFakeBackend } from '../../support/fakeBackend';
 import { renderApp } from '../../support/renderApp';
@@ -220,4 +221,14 @@ it('asks a guest to sign in before adding a shop', async () => {
   await user.press(getButton('Add a shop'));
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+it('shows a top toast in place of the location banner', async () => {
+  await renderMap({ position: null });
+  const bannerAction = getButton('Turn on');
+
+  act(() => showToast('Shop submitted', { edge: 'top' }));
+
+  expect(screen.getByText('Shop submitted')).toBeOnTheScreen();
+  expect(bannerAction).not.toBeOnTheScreen();
 });
