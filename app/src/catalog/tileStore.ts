@@ -28,6 +28,8 @@ interface TileState {
   manifestError: Error | null;
   /** Incrementing it restarts the manifest listener. */
   manifestRetryCount: number;
+  /** True from a restart of the manifest listener until its first snapshot or error. */
+  isManifestPending: boolean;
 }
 
 export const useTileStore = create<TileState>()(() => ({
@@ -36,6 +38,7 @@ export const useTileStore = create<TileState>()(() => ({
   publishedTiles: null,
   manifestError: null,
   manifestRetryCount: 0,
+  isManifestPending: false,
 }));
 
 /** Throws when the tile is malformed or has another format version. */
@@ -68,7 +71,7 @@ export function applyManifest(manifest: TileManifest | null): void {
 }
 
 export function retryManifest(): void {
-  useTileStore.setState((state) => ({ manifestRetryCount: state.manifestRetryCount + 1 }));
+  useTileStore.setState((state) => ({ manifestRetryCount: state.manifestRetryCount + 1, isManifestPending: true }));
 }
 
 export function findTileShop(tiles: LoadedTile[], shopId: string): CatalogShop | null {

@@ -21,6 +21,12 @@ function useManifestSync(): void {
 
   useEffect(() => useTileStore.setState({ manifestError }), [manifestError]);
 
+  useEffect(() => useTileStore.setState({ isManifestPending: false }), [manifestAtMs]);
+
+  useEffect(() => {
+    if (manifestError) useTileStore.setState({ isManifestPending: false });
+  }, [manifestError]);
+
   useEffect(() => {
     if (manifestRetryCount > 0) restartListener();
   }, [manifestRetryCount]);

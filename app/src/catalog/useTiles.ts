@@ -1,7 +1,8 @@
 import type { Bounds } from '@drehpunkt/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useIsOnline } from '../api/deviceState';
 import { fetchTile } from '../api/tiles';
 import { useServices } from '../services/appServices';
 import { getMapCenter } from './mapStore';
@@ -18,7 +19,19 @@ interface TilesResult {
   /** True when the manifest is known and no tile of the area remains to be fetched. */
   isComplete: boolean;
   error: Error | null;
-  retry: () => void;
+  /** Resolves once the manifest and the area's changed tiles have arrived or failed. */
+  retry: () => Promise<void>;
+}
+
+/** Returns a function whose promise resolves after the next render in which `isSatisfied` is true. */
+function useWaitUntil(isSatisfied: boolean): () => Promise<void> {
+  const [waiter, setWaiter] = useState<{ resolve: () => void }>();
+
+  useEffect(() => {
+    if (isSatisfied) waiter?.resolve();
+  }, [isSatisfied, waiter]);
+
+  return useCallback(() => new Promise((resolve) => setWaiter({ resolve })), []);
 }
 
 /** Returns the loaded tiles that intersect `bounds`, and fetches missing and changed ones while `isFetchEnabled`. */
@@ -26,9 +39,11 @@ export function useTiles(bounds: Bounds, isFetchEnabled: boolean): TilesResult {
   const { backend, reportError } = useServices();
   const queryClient = useQueryClient();
   const now = useNow();
+  const isOnline = useIsOnline();
   const tiles = useTileStore(useShallow((state) => selectTilesInBounds(state.loadedTiles, bounds)));
   const publishedTiles = useTileStore((state) => state.publishedTiles);
   const manifestError = useTileStore((state) => state.manifestError);
+  const isManifestPending = useTileStore((state) => state.isManifestPending);
   const batch = useMemo(
     () => selectTilesToFetch(publishedTiles ?? [], tiles, bounds, now).slice(0, TILES_PER_BATCH),
     [publishedTiles, tiles, bounds, now],
@@ -43,17 +58,23 @@ export function useTiles(bounds: Bounds, isFetchEnabled: boolean): TilesResult {
   }
 
   // A loaded batch changes `tiles` and with them the query key, which starts the next batch.
-  const { error: batchError, refetch } = useQuery({
+  const {
+    error: batchError,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey: ['tileBatch', ...batch.map(({ id, version }) => `${id}:${version}`)],
     queryFn: loadBatch,
     enabled: isFetchEnabled && batch.length > 0,
     gcTime: 0,
   });
 
-  const retry = useCallback(() => {
+  const waitUntilIdle = useWaitUntil(!isOnline || (!isManifestPending && !isFetching));
+  const retry = useCallback(async () => {
     retryManifest();
-    if (batchError) void refetch();
-  }, [batchError, refetch]);
+    if (batchError) await refetch();
+    await waitUntilIdle();
+  }, [batchError, refetch, waitUntilIdle]);
 
   return {
     tiles,

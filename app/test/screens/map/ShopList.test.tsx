@@ -1,7 +1,8 @@
-import { createBoundsAround } from '@drehpunkt/domain';
+import { createBoundsAround, TILE_MANIFEST_ID } from '@drehpunkt/domain';
 import { createShopSummaryFixture } from '@drehpunkt/domain/test/fixtures';
 import { createShopAtDistance, ORIGIN } from '@drehpunkt/domain/test/recommendations/shopsAtDistance';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { updateShopFilter } from '../../../src/catalog/filterStore';
 import { moveCamera, setMapMode } from '../../../src/catalog/mapStore';
 import { advanceTimers } from '../../support/advanceTimers';
@@ -126,4 +127,66 @@ it('keeps the shops when the connection is lost', async () => {
 
   expect(screen.getByText("You're offline")).toBeVisible();
   expect(listShopNames()).toHaveLength(3);
+});
+
+describe('pull to refresh', () => {
+  const manifest = createTileDocuments(SHOPS)[`shopTiles/${TILE_MANIFEST_ID}`];
+  const changedDocuments = createTileDocuments(SHOPS.slice(1));
+
+  function isRefreshing() {
+    return screen.UNSAFE_getByType(RefreshControl).props.refreshing;
+  }
+
+  /** Returns a function that sends the restarted listener its first snapshot. */
+  async function pullList(backend) {
+    backend.watchDocument.mockImplementationOnce(() => () => {});
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTimers(1000);
+    return async (snapshot) => {
+      await act(async () => backend.watchDocument.mock.lastCall[1].onData(snapshot));
+      await advanceTimers(10);
+    };
+  }
+
+  it('spins until the server confirms the manifest', async () => {
+    const { backend } = await renderList();
+    const sendManifest = await pullList(backend);
+    expect(isRefreshing()).toBe(true);
+
+    await sendManifest(manifest);
+
+    expect(isRefreshing()).toBe(false);
+  });
+
+  it('spins until a changed tile has arrived', async () => {
+    const { backend } = await renderList();
+    const sendManifest = await pullList(backend);
+    backend.getDocument.mockImplementation(
+      (path) => new Promise((resolve) => setTimeout(resolve, 500, changedDocuments[path])),
+    );
+    await sendManifest(changedDocuments[`shopTiles/${TILE_MANIFEST_ID}`]);
+    expect(isRefreshing()).toBe(true);
+
+    await advanceTimers(500);
+
+    expect(isRefreshing()).toBe(false);
+  });
+
+  it('ends when the server does not respond', async () => {
+    const { backend } = await renderList();
+    await pullList(backend);
+
+    await advanceTimers(15_000);
+
+    expect(isRefreshing()).toBe(false);
+  });
+
+  it('ends at once offline', async () => {
+    const { backend, setOnline } = await renderList();
+    await setOnline(false);
+
+    await pullList(backend);
+
+    expect(isRefreshing()).toBe(false);
+  });
 });
