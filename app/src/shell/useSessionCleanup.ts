@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect, useRef } from 'react';
+import { clearOwnedShops } from '../api/ownedShops';
 import { clearRecentSearches } from '../catalog/search/recentSearchStore';
 import { resetOrder } from '../screens/order/orderStore';
 import { useServices } from '../services/appServices';
@@ -22,6 +23,7 @@ export function useSessionCleanup(): void {
     if (!hasSessionEnded) return;
 
     clearRecentSearches();
+    clearOwnedShops();
     resetOrder();
     Promise.all([queryClient.resetQueries(), exportFiles.deleteFiles(), Image.clearDiskCache()]).catch(reportError);
   }, [exportFiles, reportError, queryClient, userId]);

@@ -1,5 +1,6 @@
 import { getErrorCode, summarizeShop, type Shop, type ShopSummary } from '@drehpunkt/domain';
 import { useEffect } from 'react';
+import { storeShopOwnership, useOwnedShopStore } from '../../api/ownedShops';
 import type { QueryState } from '../../api/queryState';
 import { useShop } from '../../api/shops';
 import { removeCachedShop, updateCachedShop, useCachedShop } from '../../catalog/cachedShops';
@@ -22,6 +23,7 @@ function isListedForUser({ status, createdBy }: Shop, userId: string | undefined
 export function useShopDetail(shopId: string): { detail: ShopDetail | null; query: QueryState<unknown> } {
   const userId = useCurrentUser()?.id;
   const cachedShop = useCachedShop(shopId);
+  const isStoredAsOwned = useOwnedShopStore(({ shopIds }) => shopIds.includes(shopId));
   const query = useShop(shopId);
   const { data } = query;
   const isMissing = getErrorCode(query.error) === 'shop-not-found';
@@ -32,6 +34,10 @@ export function useShopDetail(shopId: string): { detail: ShopDetail | null; quer
     else if (data) updateCachedShop(summarizeShop(data.shop, data.hours));
   }, [shopId, data, isUnlisted]);
 
+  useEffect(() => {
+    if (data) storeShopOwnership(shopId, data.shop.ownerId === userId);
+  }, [shopId, data, userId]);
+
   if (isMissing) return { query, detail: null };
   if (data) {
     const { shop, hours } = data;
@@ -41,5 +47,5 @@ export function useShopDetail(shopId: string): { detail: ShopDetail | null; quer
     };
   }
   const status = cachedShop?.isPending ? 'pending' : 'active';
-  return { query, detail: cachedShop && { summary: cachedShop, shop: null, status, isOwner: false } };
+  return { query, detail: cachedShop && { summary: cachedShop, shop: null, status, isOwner: isStoredAsOwned } };
 }

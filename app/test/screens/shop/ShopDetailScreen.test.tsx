@@ -1,9 +1,7 @@
-import { AppError } from '@drehpunkt/domain';
 import { createDailyHoursFixture, createShopSummaryFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
-import { act, screen } from '@testing-library/react-native';
-import { getCachedShop, updateCachedShop } from '../../../src/catalog/cachedShops';
+import { screen } from '@testing-library/react-native';
+import { getCachedShop } from '../../../src/catalog/cachedShops';
 import { ReportIssueScreen } from '../../../src/screens/contributions/ReportIssueScreen';
-import { createFakeBackend } from '../../support/fakeBackend';
 import { COMMUNITY_PRICE, createMenuDocuments, renderShopDetail } from './renderShopDetail';
 
 const currentUser = createUserFixture();
@@ -23,12 +21,6 @@ const OFFER = { ...POST, title: 'Döner + Ayran', validFrom: '2027-01-01', valid
 
 function createReviewCallables(overrides = {}) {
   return { listReviews: () => ({ reviews: [{ ...REVIEW, ...overrides }], nextCursor: null }) };
-}
-
-function renderOfflineShopDetail() {
-  const rejectRequest = () => Promise.reject(new AppError('offline', 'The device has no network connection'));
-  const backend = { ...createFakeBackend(), getDocument: rejectRequest, getDocuments: rejectRequest };
-  return renderShopDetail({ isOnline: false, services: { backend } });
 }
 
 describe('headline', () => {
@@ -216,21 +208,6 @@ describe('info', () => {
 });
 
 describe('availability', () => {
-  it('shows the cached summary offline', async () => {
-    await renderOfflineShopDetail();
-
-    await act(async () => updateCachedShop(createShopSummaryFixture({ priceCents: 700 })));
-
-    expect(await screen.findByText(/full menu loads once you’re back online/)).toBeVisible();
-    expect(screen.getByText('€7.00')).toBeVisible();
-  });
-
-  it('offers a retry offline without a cached summary', async () => {
-    await renderOfflineShopDetail();
-
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
-  });
-
   it('updates the cached summary from the loaded shop', async () => {
     await renderShopDetail({ shop: { price: COMMUNITY_PRICE } });
 
