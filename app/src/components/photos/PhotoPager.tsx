@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageLoadEventData } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { TextButton } from '../controls/TextButton';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Column } from '../layout/Column';
+import { ZoomableView, type ZoomProps } from './ZoomableView';
 
 const ANIMATION = { duration: DURATIONS_MS.panel };
 /** A swipe counts as if it continued at its final velocity for this long. */
@@ -33,12 +34,16 @@ export function PhotoPager({ photoIds, index, onIndexChange }: PhotoPagerProps):
   const lastIndex = photoIds.length - 1;
   const animatedIndex = useSharedValue(index);
   const trackStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -animatedIndex.get() * pageOffset }] }));
+  const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
+  if (zoomedPhotoId !== null && zoomedPhotoId !== photoIds[index]) setZoomedPhotoId(null);
 
   useEffect(() => {
     animatedIndex.set(withTiming(index, ANIMATION));
   }, [animatedIndex, index]);
 
   const swipe = Gesture.Pan()
+    .enabled(zoomedPhotoId === null)
+    .maxPointers(1)
     .activeOffsetX([-10, 10])
     .onUpdate(({ translationX }) => animatedIndex.set(index - translationX / pageOffset))
     .onEnd(({ translationX, velocityX }) => {
@@ -64,6 +69,8 @@ export function PhotoPager({ photoIds, index, onIndexChange }: PhotoPagerProps):
                   <PhotoPage
                     photoId={photoId}
                     label={t('photos.position', { position: pageIndex + 1, total: photoIds.length })}
+                    isZoomed={photoId === zoomedPhotoId}
+                    onZoomChange={(isZoomed) => setZoomedPhotoId(isZoomed ? photoId : null)}
                   />
                 </View>
               ),
@@ -74,11 +81,17 @@ export function PhotoPager({ photoIds, index, onIndexChange }: PhotoPagerProps):
   );
 }
 
-function PhotoPage({ photoId, label }: { photoId: string; label: string }): ReactNode {
+function PhotoPage({ photoId, label, ...zoomProps }: ZoomProps & { photoId: string; label: string }): ReactNode {
   const { t } = useTranslation();
   const { backend } = useServices();
   const { colors } = useTheme();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [aspectRatio, setAspectRatio] = useState(1);
+
+  function handleLoad({ source }: ImageLoadEventData): void {
+    setAspectRatio(source.width / source.height);
+    setStatus('loaded');
+  }
 
   if (status === 'failed') {
     return (
@@ -94,16 +107,19 @@ function PhotoPage({ photoId, label }: { photoId: string; label: string }): Reac
   return (
     <Column justify="center" isFlexible>
       {status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />}
-      <Image
-        accessible
-        accessibilityLabel={label}
-        source={getPhotoUrl(backend, photoId, 'full')}
-        contentFit="contain"
-        transition={DURATIONS_MS.panel}
-        onLoad={() => setStatus('loaded')}
-        onError={() => setStatus('failed')}
-        style={StyleSheet.absoluteFill}
-      />
+      <ZoomableView aspectRatio={aspectRatio} {...zoomProps}>
+        <Image
+          accessible
+          accessibilityLabel={label}
+          source={getPhotoUrl(backend, photoId, 'full')}
+          contentFit="contain"
+          allowDownscaling={false}
+          transition={DURATIONS_MS.panel}
+          onLoad={handleLoad}
+          onError={() => setStatus('failed')}
+          style={StyleSheet.absoluteFill}
+        />
+      </ZoomableView>
     </Column>
   );
 }
