@@ -2,6 +2,7 @@ import { computeDistanceMeters, type Bounds, type Coordinates } from '../common'
 import type { SearchBlock } from './searchBlocks';
 import { SEARCH_RESULT_KINDS, type SearchResult, type SearchResultKind } from './searchEntries';
 import { getMatchLevel, getMinMatchLevel, parseSearchQuery, type SearchQuery } from './searchQuery';
+import { findMisspelledCities, listCorrections } from './typoCorrection';
 
 /** Each kind has its own limit, so that villages never crowd out the shops. */
 const RESULT_LIMITS: Record<SearchResultKind, number> = { town: 10, district: 4, postcode: 4, street: 4, shop: 20 };
@@ -68,8 +69,7 @@ function findBestMatches(blocks: SearchBlock[], query: SearchQuery, limit: numbe
   return matches;
 }
 
-/** Exact matches come first, then larger towns, then whatever is nearer to `origin`. */
-export function findSearchResults(blocks: readonly SearchBlock[], text: string, origin?: Coordinates): SearchResult[] {
+function findLiteralResults(blocks: readonly SearchBlock[], text: string, origin?: Coordinates): SearchResult[] {
   const query = parseSearchQuery(text);
   if (!query) return [];
 
@@ -78,4 +78,19 @@ export function findSearchResults(blocks: readonly SearchBlock[], text: string, 
     return findBestMatches(blocksOfKind, query, RESULT_LIMITS[kind], kind === 'town' ? undefined : origin);
   });
   return matches.sort((first, second) => first.level - second.level).map(({ result }) => result);
+}
+
+/**
+ * Exact matches come first, then larger towns, then whatever is nearer to `origin`.
+ * If nothing matches `text`, returns the results of the most likely correction of one typo that has any.
+ */
+export function findSearchResults(blocks: readonly SearchBlock[], text: string, origin?: Coordinates): SearchResult[] {
+  const results = findLiteralResults(blocks, text, origin);
+  if (results.length > 0) return [...new Set([...findMisspelledCities(blocks, text), ...results])];
+
+  for (const correctedText of listCorrections(blocks, text)) {
+    const correctedResults = findLiteralResults(blocks, correctedText, origin);
+    if (correctedResults.length > 0) return correctedResults;
+  }
+  return [];
 }

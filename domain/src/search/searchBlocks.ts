@@ -13,12 +13,22 @@ export interface SearchBlock {
   compactTexts: string;
   spacedNames: string;
   spacedTexts: string;
+  /** The distinct words that can correct a typo, with a space before and after each. */
+  vocabulary: string;
+}
+
+const VOCABULARY_WORD_PATTERN = /^\D{4,}$/;
+
+function createVocabulary(spacedTexts: string): string {
+  const words = [...new Set(spacedTexts.split(' '))].filter((word) => VOCABULARY_WORD_PATTERN.test(word));
+  return ` ${words.join(' ')} `;
 }
 
 export function createSearchBlocks(allEntries: readonly SearchEntry[]): SearchBlock[] {
   return SEARCH_RESULT_KINDS.flatMap((kind) => {
     const entries = allEntries.filter(({ result }) => result.kind === kind);
     if (entries.length === 0) return [];
+    const spacedTexts = entries.map((entry) => entry.spacedText).join('\n');
     return {
       kind,
       entries,
@@ -27,7 +37,9 @@ export function createSearchBlocks(allEntries: readonly SearchEntry[]): SearchBl
       compactNames: `\n${entries.map((entry) => entry.compactName).join('\n')}\n`,
       compactTexts: entries.map((entry) => entry.compactText).join('\n'),
       spacedNames: entries.map((entry) => entry.spacedName).join('\n'),
-      spacedTexts: entries.map((entry) => entry.spacedText).join('\n'),
+      spacedTexts,
+      // The text of a shop includes that of its street and its postcode.
+      vocabulary: kind === 'street' || kind === 'postcode' ? '' : createVocabulary(spacedTexts),
     };
   });
 }

@@ -66,13 +66,14 @@ export function createTownResult({ municipalityKey, name, state, lat, lng }: Tow
   return { kind: 'town', id: municipalityKey, name, address: '', location };
 }
 
-export function createTownEntries(towns: readonly Town[], stateNames: Record<StateCode, string>): SearchEntry[] {
+/** `stateNameTables` holds one table for each language in which a query may name the town's state. */
+export function createTownEntries(towns: readonly Town[], stateNameTables: Record<StateCode, string>[]): SearchEntry[] {
   const normalizeText = createCachedNormalizer();
   return towns.flatMap((town) => {
     const result = createTownResult(town);
-    const stateName = normalizeText(stateNames[town.state]);
+    const stateNames = stateNameTables.map((table) => normalizeText(table[town.state])).join(' | ');
     return [town.name, ...town.aliases].map((name) =>
-      createEntry(result, normalizeText(name), stateName, town.population),
+      createEntry(result, normalizeText(name), stateNames, town.population),
     );
   });
 }

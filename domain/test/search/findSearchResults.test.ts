@@ -1,43 +1,6 @@
-import {
-  createDistrictEntries,
-  createSearchBlocks,
-  createShopEntries,
-  createTownEntries,
-  findSearchResults,
-} from '../../src';
-import { BERLIN, createShopSummaryFixture } from '../fixtures';
-
-const ORIGIN = { lat: 52.5, lng: 13.4 };
-const STATE_NAMES = { 'DE-NW': 'Nordrhein-Westfalen', 'DE-HE': 'Hessen' };
-
-function indexTowns(...towns) {
-  const defaults = { ...ORIGIN, aliases: [], state: 'DE-NW', population: 1000 };
-  return createTownEntries(
-    towns.map((town, index) => ({ ...defaults, municipalityKey: `town-${index}`, ...town })),
-    STATE_NAMES,
-  );
-}
-
-function indexShops(...shops) {
-  return createShopEntries(shops.map((shop, index) => createShopSummaryFixture({ id: `shop-${index}`, ...shop })));
-}
-
-/** Puts each entry into a block of its own, so that every test also covers the skipping of blocks. */
-function findResults(entries, text) {
-  return findSearchResults(
-    entries.flatMap((entry) => createSearchBlocks([entry])),
-    text,
-    ORIGIN,
-  );
-}
-
-function findNames(entries, text) {
-  return findResults(entries, text).map((result) => result.name);
-}
-
-function findIds(entries, text) {
-  return findResults(entries, text).map((result) => result.id);
-}
+import { createDistrictEntries } from '../../src';
+import { BERLIN } from '../fixtures';
+import { findIds, findNames, findResults, indexShops, indexTowns, ORIGIN } from './searchDriver';
 
 describe('towns', () => {
   it('ranks an exact match above a larger town', () => {

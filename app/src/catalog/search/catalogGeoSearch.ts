@@ -6,16 +6,21 @@ import {
   findSearchResults,
   isWithinBounds,
   type SearchBlock,
+  type StateCode,
 } from '@drehpunkt/domain';
 import { listDistricts, listTowns } from '@drehpunkt/domain/src/geography/towns';
+import { i18n } from '../../i18n/i18n';
 import germanTexts from '../../i18n/locales/de/common.json';
 import type { GeoSearch } from '../../services/geoSearch';
 import { listCachedShops, useOverrideStore } from '../cachedShops';
 import { useTileStore } from '../tileStore';
 import { loadSearchBlocks } from './loadSearchBlocks';
 
+/** A query may name a state in German or in the app's language, so each language has its own index of towns. */
 function loadTownBlocks(): Promise<SearchBlock[]> {
-  return loadSearchBlocks(listTowns(), (towns) => createTownEntries(towns, germanTexts.states));
+  const stateNames: Record<StateCode, string> = i18n.getResource(i18n.language, 'translation', 'common.states');
+  const stateNameTables = [...new Set([germanTexts.states, stateNames])];
+  return loadSearchBlocks(listTowns(), (towns) => createTownEntries(towns, stateNameTables), stateNames);
 }
 
 function omitResults(blocks: SearchBlock[], ids: Set<string>): SearchBlock[] {

@@ -5,7 +5,7 @@ const BATCH_SIZE = 300;
 
 type EntryFactory<Item> = (batch: Item[]) => SearchEntry[];
 
-const blocksByItems = new WeakMap<object, Promise<SearchBlock[]>>();
+const blockCache = new WeakMap<object, Promise<SearchBlock[]>>();
 
 /** Yields to the event loop before each batch, so that the search field keeps responding. */
 async function createBlocksInBatches<Item>(items: Item[], createEntries: EntryFactory<Item>): Promise<SearchBlock[]> {
@@ -17,9 +17,13 @@ async function createBlocksInBatches<Item>(items: Item[], createEntries: EntryFa
   return blocks;
 }
 
-/** Indexes each `items` array once, so a changed tile is the only one to be indexed again. */
-export function loadSearchBlocks<Item>(items: Item[], createEntries: EntryFactory<Item>): Promise<SearchBlock[]> {
-  const blocks = blocksByItems.get(items) ?? createBlocksInBatches(items, createEntries);
-  blocksByItems.set(items, blocks);
+/** Indexes once for each `cacheKey`, so a changed tile is the only one to be indexed again. */
+export function loadSearchBlocks<Item>(
+  items: Item[],
+  createEntries: EntryFactory<Item>,
+  cacheKey: object = items,
+): Promise<SearchBlock[]> {
+  const blocks = blockCache.get(cacheKey) ?? createBlocksInBatches(items, createEntries);
+  blockCache.set(cacheKey, blocks);
   return blocks;
 }

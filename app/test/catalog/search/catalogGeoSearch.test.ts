@@ -3,6 +3,7 @@ import { createShopSummaryFixture } from '@drehpunkt/domain/test/fixtures';
 import { removeCachedShop, updateCachedShop } from '../../../src/catalog/cachedShops';
 import { catalogGeoSearch } from '../../../src/catalog/search/catalogGeoSearch';
 import { addLoadedTiles, decodeTile } from '../../../src/catalog/tileStore';
+import { i18n } from '../../../src/i18n/i18n';
 
 const SHOP = createShopSummaryFixture({ name: 'Işık Grill' });
 
@@ -34,6 +35,13 @@ it.each([
   ['freiburg', 'Freiburg im Breisgau', 'DE-BW'],
   ['st. augustin', 'Sankt Augustin', 'DE-NW'],
   ['sankt ingbert', 'St. Ingbert', 'DE-SL'],
+  ['berln', 'Berlin', 'DE-BE'],
+  ['hambrug', 'Hamburg', 'DE-HH'],
+  ['münchn', 'München', 'DE-BY'],
+  ['frankfrut', 'Frankfurt am Main', 'DE-HE'],
+  ['Munich', 'München', 'DE-BY'],
+  ['Münih', 'München', 'DE-BY'],
+  ['Nuremberg', 'Nürnberg', 'DE-BY'],
   ['cologne', 'Köln', 'DE-NW'],
   ['برلين', 'Berlin', 'DE-BE'],
 ])('for %j ranks the town %s in %s first', async (text, name, state) => {
@@ -42,8 +50,20 @@ it.each([
   expect(firstResult).toMatchObject({ name, location: { state } });
 });
 
-it('finds a bundled district', async () => {
-  const [firstResult] = await catalogGeoSearch.searchAll('kreuzberg', SHOP);
+it.each([
+  ['en', 'münster bavaria'],
+  ['tr', 'münster bavyera'],
+  ['tr', 'münster bayern'],
+])('in the language %s selects a town by its state for %j', async (language, text) => {
+  await i18n.changeLanguage(language);
+
+  const [firstResult] = await catalogGeoSearch.searchTowns(text);
+
+  expect(firstResult).toMatchObject({ name: 'Münster', location: { state: 'DE-BY' } });
+});
+
+it.each(['kreuzberg', 'kreuzbrg'])('finds a bundled district for %j', async (text) => {
+  const [firstResult] = await catalogGeoSearch.searchAll(text, SHOP);
 
   expect(firstResult).toMatchObject({ kind: 'district', name: 'Kreuzberg', location: { city: 'Berlin' } });
 });
