@@ -16,8 +16,11 @@ import { getShopCollection } from '../collections';
 import type { ServiceContext } from '../context';
 import { getPriceIndexBuildReference } from './priceIndexBuild';
 
-/** A queued write holds its encoded document, which takes many times the memory of the area. */
-const MAX_PENDING_WRITE_COUNT = 20;
+/**
+ * A queued write holds its encoded ranking, which takes many times the memory of the entries. This many entries fit
+ * into V8's young generation; more would be promoted and stay resident until a full garbage collection.
+ */
+const FLUSH_THRESHOLD_ENTRY_COUNT = 500;
 
 interface StoredPriceArea extends PriceArea {
   contentHash: string;
@@ -70,12 +73,16 @@ async function writeChangedAreas(
   const collection = getPriceIndexCollection(db);
   const writer = db.bulkWriter({ throttling: false });
   const writes: Promise<unknown>[] = [];
+  let pendingEntryCount = 0;
 
   for (const [documentId, area] of areas) {
     const contentHash = createHash('sha256').update(JSON.stringify(area)).digest('base64url');
     if (contentHash === storedHashes.get(documentId)) continue;
     writes.push(writer.set(collection.doc(documentId), { ...area, contentHash, updatedAtMs: now.getTime() }));
-    if (writes.length === MAX_PENDING_WRITE_COUNT) await Promise.all([...writes.splice(0), writer.flush()]);
+    pendingEntryCount += area.ranking.length;
+    if (pendingEntryCount < FLUSH_THRESHOLD_ENTRY_COUNT) continue;
+    await Promise.all([...writes.splice(0), writer.flush()]);
+    pendingEntryCount = 0;
   }
   for (const documentId of storedHashes.keys()) {
     if (!areas.has(documentId)) writes.push(writer.delete(collection.doc(documentId)));
