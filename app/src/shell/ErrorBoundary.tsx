@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/controls/Button';
@@ -34,7 +35,12 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState artwork="plate" title={t('common.crash.title')} message={t('common.crash.message')}>
+      <EmptyState
+        artwork="plate"
+        icon={TriangleAlert}
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+      >
         <Button label={t('common.actions.retry')} onPress={onRetry} />
       </EmptyState>
     </Screen>

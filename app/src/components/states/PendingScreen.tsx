@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { QueryState } from '../../api/queryState';
 import { Screen } from '../layout/Screen';
 import { ErrorState } from './ErrorState';
+import { FormSkeleton } from './FormSkeleton';
 import { LoadingState } from './LoadingState';
-import { CardSkeletons } from './Skeleton';
 
 interface PendingScreenProps {
   header: ReactNode;
@@ -12,7 +12,7 @@ interface PendingScreenProps {
 }
 
 /** Replaces a form until all `queries` have data. It shows the first error, and a retry repeats every failed query. */
-export function PendingScreen({ header, queries, skeleton = <CardSkeletons /> }: PendingScreenProps): ReactNode {
+export function PendingScreen({ header, queries, skeleton = <FormSkeleton /> }: PendingScreenProps): ReactNode {
   const failedQueries = queries.filter((query) => query.error);
   const error = failedQueries[0]?.error;
 

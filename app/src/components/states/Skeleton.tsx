@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { RADII, useTheme } from '../../theme';
+import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
+import { ListCard } from '../layout/ListCard';
 import { Row } from '../layout/Row';
+
+const CARD_COUNT = 4;
 
 interface SkeletonProps {
   height: number;
@@ -33,6 +37,61 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactNode
   );
 }
 
-export function CardSkeletons({ cardCount = 3 }: { cardCount?: number }): ReactNode {
-  return Array.from({ length: cardCount }, (_, index) => <Skeleton key={index} height={132} radius="card" />);
+/** Cards with a header and three lines of text. */
+export function CardSkeletons(): ReactNode {
+  return Array.from({ length: CARD_COUNT }, (_, index) => (
+    <Card key={index} gap="md">
+      <Row justify="space-between">
+        <Skeleton width="45%" height={12} />
+        <Skeleton width="25%" height={24} />
+      </Row>
+      <Skeleton width="55%" height={16} />
+      <Skeleton width="90%" height={12} />
+      <Skeleton width="70%" height={12} />
+    </Card>
+  ));
 }
+
+export function ThumbnailCardSkeletons(): ReactNode {
+  return Array.from({ length: CARD_COUNT }, (_, index) => (
+    <Card key={index}>
+      <SkeletonRows rowCount={1} />
+    </Card>
+  ));
+}
+
+export function ListCardSkeleton({ rowCount, hasIcons }: { rowCount: number; hasIcons?: boolean }): ReactNode {
+  return (
+    <ListCard>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} gap="md" style={styles.listRow}>
+          {hasIcons && <Skeleton width={40} height={40} radius="pill" />}
+          <TitleSkeleton />
+        </Row>
+      ))}
+    </ListCard>
+  );
+}
+
+export function ShopHeadingSkeleton(): ReactNode {
+  return (
+    <Row gap="md">
+      <Skeleton width={56} height={56} radius="photo" />
+      <TitleSkeleton />
+    </Row>
+  );
+}
+
+/** A title above a caption, filling the rest of a row. */
+export function TitleSkeleton(): ReactNode {
+  return (
+    <Column gap="sm" isFlexible>
+      <Skeleton width="55%" height={16} />
+      <Skeleton width="35%" height={12} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  listRow: { height: 68 },
+});

@@ -8,12 +8,13 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { refreshModeratedData, useQueueItems } from '../../api/moderation';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NextPageFooter } from '../../components/states/NextPageFooter';
 import { QueryStates } from '../../components/states/QueryStates';
-import { Skeleton, SkeletonRows } from '../../components/states/Skeleton';
+import { ListCardSkeleton, Skeleton } from '../../components/states/Skeleton';
 import { useStackNavigation } from '../../routes';
 import { ModeratorGuard } from './ModeratorGuard';
 import type { PromptProps } from './prompts';
@@ -78,8 +79,13 @@ function Queue({ openPrompt }: PromptProps): ReactNode {
 function QueueSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={360} radius="card" />
-      <SkeletonRows rowCount={2} />
+      <Card gap="md">
+        <Skeleton height={200} radius="photo" />
+        <Skeleton width="50%" height={20} />
+        <Skeleton width="70%" height={12} />
+        <Skeleton height={64} radius="field" />
+      </Card>
+      <ListCardSkeleton rowCount={2} hasIcons />
     </>
   );
 }

@@ -17,7 +17,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { ShopHeading } from '../../components/shops/ShopHeading';
 import { InlineQueryStates } from '../../components/states/InlineQueryStates';
 import { QueryStates } from '../../components/states/QueryStates';
-import { CardSkeletons } from '../../components/states/Skeleton';
+import { ListCardSkeleton, ShopHeadingSkeleton, Skeleton } from '../../components/states/Skeleton';
 import { joinDetails } from '../../i18n/textFormat';
 import { useStackNavigation, type StackScreenProps } from '../../routes';
 import { AuthorRow } from './AuthorRow';
@@ -43,7 +43,7 @@ function ShopModeration({ shopId, openPrompt }: PromptProps & { shopId: string }
       header={<StackHeader title={t('shop.actions.moderate')} />}
       onRefresh={() => refreshModeratedData(queryClient)}
     >
-      <QueryStates query={query} skeleton={<CardSkeletons />} emptyState={null}>
+      <QueryStates query={query} skeleton={<ModerationSkeleton />} emptyState={null}>
         {({ shop }) => (
           <>
             <ShopHeading shop={shop}>
@@ -68,6 +68,19 @@ function ShopModeration({ shopId, openPrompt }: PromptProps & { shopId: string }
         )}
       </QueryStates>
     </Screen>
+  );
+}
+
+function ModerationSkeleton(): ReactNode {
+  return (
+    <>
+      <ShopHeadingSkeleton />
+      <Skeleton height={44} radius="field" />
+      <Skeleton width="30%" height={12} />
+      <ListCardSkeleton rowCount={1} hasIcons />
+      <Skeleton width="45%" height={12} />
+      <ListCardSkeleton rowCount={4} />
+    </>
   );
 }
 

@@ -14,7 +14,7 @@ import { VerifiedTag } from '../../components/shops/VerifiedTag';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NextPageFooter } from '../../components/states/NextPageFooter';
 import { QueryStates } from '../../components/states/QueryStates';
-import { SkeletonRows } from '../../components/states/Skeleton';
+import { ListCardSkeleton } from '../../components/states/Skeleton';
 import { useFormatters } from '../../i18n/formatters';
 import { SPACING } from '../../theme';
 import { formatByline } from './formatByline';
@@ -32,7 +32,7 @@ export function PriceReportList(props: PriceReportListProps): ReactNode {
   );
 
   return (
-    <QueryStates query={query} layout="section" skeleton={<SkeletonRows rowCount={3} />} emptyState={emptyState}>
+    <QueryStates query={query} layout="section" skeleton={<ListCardSkeleton rowCount={3} />} emptyState={emptyState}>
       {(reports) => (
         <Column>
           <ListCard>

@@ -32,12 +32,7 @@ function ContributionList({ userId }: { userId: string }): ReactNode {
   const query = useContributions(userId);
 
   return (
-    <QueryStates
-      query={query}
-      layout="list"
-      skeleton={<CardSkeletons cardCount={4} />}
-      emptyState={<NoContributionsState />}
-    >
+    <QueryStates query={query} layout="list" skeleton={<CardSkeletons />} emptyState={<NoContributionsState />}>
       {(contributions) => (
         <ScreenList
           separator="gap"

@@ -2,7 +2,6 @@ import type { ShopListing } from '@drehpunkt/domain';
 import type { ReactNode } from 'react';
 import { useMenuItems, useShop } from '../../api/shops';
 import { PendingScreen } from '../../components/states/PendingScreen';
-import { FormSkeleton } from './FormSkeleton';
 
 interface ShopFormStatesProps {
   header: ReactNode;
@@ -17,5 +16,5 @@ export function ShopFormStates({ header, shopId, children }: ShopFormStatesProps
   const menuQuery = useMenuItems(shopId);
   if (shopQuery.data && menuQuery.data) return children({ ...shopQuery.data, menuItems: menuQuery.data });
 
-  return <PendingScreen header={header} queries={[shopQuery, menuQuery]} skeleton={<FormSkeleton />} />;
+  return <PendingScreen header={header} queries={[shopQuery, menuQuery]} />;
 }

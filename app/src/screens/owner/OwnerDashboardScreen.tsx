@@ -11,13 +11,14 @@ import { SectionLinks } from './dashboard/SectionLinks';
 import { ShopFigures } from './dashboard/ShopFigures';
 import { ShopSwitcher } from './dashboard/ShopSwitcher';
 import { OwnerGuard } from './OwnerGuard';
+import { DashboardSkeleton } from './OwnerSkeletons';
 
 export function OwnerDashboardScreen({ route, navigation }: StackScreenProps<'OwnerDashboard'>): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
 
   return (
-    <OwnerGuard title={t('owner.dashboard.title')} shopId={route.params?.shopId}>
+    <OwnerGuard title={t('owner.dashboard.title')} shopId={route.params?.shopId} skeleton={<DashboardSkeleton />}>
       {({ shop, ownerId, header }, ownedShops) => (
         <Screen header={header} onRefresh={() => refreshOwnedShop(queryClient, shop.id, ownerId)}>
           <ShopSwitcher shop={shop} ownedShops={ownedShops} onSelect={(shopId) => navigation.setParams({ shopId })} />

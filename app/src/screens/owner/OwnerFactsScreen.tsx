@@ -12,6 +12,7 @@ import { FactsEditor } from '../../components/shops/FactsEditor';
 import { PendingScreen } from '../../components/states/PendingScreen';
 import type { StackScreenProps } from '../../routes';
 import { OwnerGuard, type OwnedShopProps } from './OwnerGuard';
+import { FactsSkeleton } from './OwnerSkeletons';
 import { SubmitControls } from './SubmitControls';
 import { useOwnerMutation } from './useOwnerMutation';
 
@@ -22,12 +23,12 @@ export function OwnerFactsScreen({ route }: StackScreenProps<'OwnerFacts'>): Rea
   const query = useShop(route.params.shopId);
 
   return (
-    <OwnerGuard title={t('owner.facts.title')} shopId={route.params.shopId}>
+    <OwnerGuard title={t('owner.facts.title')} shopId={route.params.shopId} skeleton={<FactsSkeleton />}>
       {(props) =>
         query.data ? (
           <FactsForm {...props} shop={query.data.shop} />
         ) : (
-          <PendingScreen header={props.header} queries={[query]} />
+          <PendingScreen header={props.header} queries={[query]} skeleton={<FactsSkeleton />} />
         )
       }
     </OwnerGuard>

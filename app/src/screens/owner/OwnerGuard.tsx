@@ -10,7 +10,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
-import { SkeletonRows } from '../../components/states/Skeleton';
+import { CardSkeletons } from '../../components/states/Skeleton';
 import { useStackNavigation } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 
@@ -24,6 +24,7 @@ interface OwnerGuardProps {
   title: string;
   /** Defaults to the user's first shop. */
   shopId?: string;
+  skeleton?: ReactNode;
   children: (props: OwnedShopProps, ownedShops: Shop[]) => ReactNode;
 }
 
@@ -41,7 +42,13 @@ interface OwnershipCheckProps extends Omit<OwnerGuardProps, 'title'> {
   header: ReactNode;
 }
 
-function OwnershipCheck({ shopId, userId, header, children }: OwnershipCheckProps): ReactNode {
+function OwnershipCheck({
+  shopId,
+  userId,
+  header,
+  skeleton = <CardSkeletons />,
+  children,
+}: OwnershipCheckProps): ReactNode {
   const query = useOwnedShops(userId, useIsFocused());
   const ownedShops = query.data ?? [];
   const shop = shopId ? ownedShops.find(({ id }) => id === shopId) : ownedShops[0];
@@ -52,7 +59,7 @@ function OwnershipCheck({ shopId, userId, header, children }: OwnershipCheckProp
 
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      <QueryStates query={freshQuery} skeleton={<SkeletonRows />} emptyState={<NonOwnerState />}>
+      <QueryStates query={freshQuery} skeleton={skeleton} emptyState={<NonOwnerState />}>
         {() => <NonOwnerState />}
       </QueryStates>
     </Screen>

@@ -15,6 +15,7 @@ import { PendingScreen } from '../../components/states/PendingScreen';
 import type { StackScreenProps } from '../../routes';
 import { ClosureDaysField } from './ClosureDaysField';
 import { OwnerGuard, type OwnedShopProps } from './OwnerGuard';
+import { HoursSkeleton } from './OwnerSkeletons';
 import { SubmitControls } from './SubmitControls';
 import { useOwnerMutation } from './useOwnerMutation';
 
@@ -23,12 +24,12 @@ export function OwnerHoursScreen({ route }: StackScreenProps<'OwnerHours'>): Rea
   const query = useShop(route.params.shopId);
 
   return (
-    <OwnerGuard title={t('owner.hours.title')} shopId={route.params.shopId}>
+    <OwnerGuard title={t('owner.hours.title')} shopId={route.params.shopId} skeleton={<HoursSkeleton />}>
       {(props) =>
         query.data ? (
           <HoursForm {...props} hours={query.data.hours} />
         ) : (
-          <PendingScreen header={props.header} queries={[query]} />
+          <PendingScreen header={props.header} queries={[query]} skeleton={<HoursSkeleton />} />
         )
       }
     </OwnerGuard>

@@ -11,18 +11,18 @@ import { useFormSheet } from '../../components/forms/useFormSheet';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryStates } from '../../components/states/QueryStates';
-import { CardSkeletons } from '../../components/states/Skeleton';
 import type { StackScreenProps } from '../../routes';
 import { AddDishSheet } from './menu/AddDishSheet';
 import { ConfirmPricesButton } from './menu/ConfirmPricesButton';
 import { OwnerMenuList } from './menu/OwnerMenuList';
 import { VerifiedPriceSheet } from './menu/VerifiedPriceSheet';
 import { OwnerGuard, type OwnedShopProps } from './OwnerGuard';
+import { MenuSkeleton } from './OwnerSkeletons';
 
 export function OwnerMenuScreen({ route }: StackScreenProps<'OwnerMenu'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <OwnerGuard title={t('owner.menu.title')} shopId={route.params.shopId}>
+    <OwnerGuard title={t('owner.menu.title')} shopId={route.params.shopId} skeleton={<MenuSkeleton />}>
       {(props) => <MenuEditor {...props} />}
     </OwnerGuard>
   );
@@ -38,12 +38,12 @@ function MenuEditor({ shop, header }: OwnedShopProps): ReactNode {
   return (
     <Screen
       header={header}
-      footer={<Button label={t('owner.menu.add')} icon={Plus} onPress={dishSheet.openSheet} />}
+      footer={!query.isLoadingError && <Button label={t('owner.menu.add')} icon={Plus} onPress={dishSheet.openSheet} />}
       onRefresh={query.refetch}
     >
       <QueryStates
         query={query}
-        skeleton={<CardSkeletons />}
+        skeleton={<MenuSkeleton />}
         emptyState={<EmptyState artwork="doner" icon={Euro} title={t('owner.menu.emptyTitle')} message={hint} />}
       >
         {(menuItems) => (

@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePriceArea } from '../../api/priceIndex';
 import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useBackHandler } from '../../components/overlays/useBackHandler';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryStates } from '../../components/states/QueryStates';
-import { Skeleton } from '../../components/states/Skeleton';
+import { Skeleton, TitleSkeleton } from '../../components/states/Skeleton';
 import { useStackNavigation, type TabScreenProps } from '../../routes';
 import { useRequireSignIn } from '../../session/useRequireSignIn';
 import { AreaContent } from './AreaContent';
@@ -45,11 +47,18 @@ export function PricesScreen({ navigation, route }: TabScreenProps<'Prices'>): R
 function AreaSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={280} radius="card" />
+      <Card gap="md">
+        <Skeleton width="45%" height={44} />
+        <Skeleton width="75%" height={12} />
+        <Skeleton height={168} radius="field" />
+      </Card>
       <Skeleton height={24} width="40%" />
-      <Skeleton height={48} />
-      <Skeleton height={48} />
-      <Skeleton height={48} />
+      {Array.from({ length: 4 }, (_, index) => (
+        <Row key={index}>
+          <TitleSkeleton />
+          <Skeleton width={64} height={16} />
+        </Row>
+      ))}
     </>
   );
 }

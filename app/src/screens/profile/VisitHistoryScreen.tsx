@@ -9,7 +9,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { GuestScreen } from '../../components/states/GuestScreen';
 import { NextPageFooter } from '../../components/states/NextPageFooter';
 import { QueryStates } from '../../components/states/QueryStates';
-import { SkeletonRows } from '../../components/states/Skeleton';
+import { ThumbnailCardSkeletons } from '../../components/states/Skeleton';
 import { useFormatters } from '../../i18n/formatters';
 import { useCurrentUser } from '../../session/sessionStore';
 import { useQueuedVisits } from '../../sync/useVisitQueue';
@@ -59,8 +59,8 @@ function VisitHistoryList({ userId }: { userId: string }): ReactNode {
   const footer = (
     <QueryStates
       query={query}
-      layout="section"
-      skeleton={<SkeletonRows />}
+      layout={query.isLoadingError && items.length === 0 ? 'screen' : 'section'}
+      skeleton={<ThumbnailCardSkeletons />}
       emptyState={items.length === 0 && <NoVisitsState />}
     >
       {() => <NextPageFooter query={query} />}

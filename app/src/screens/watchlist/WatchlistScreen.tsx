@@ -13,7 +13,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
-import { SkeletonRows } from '../../components/states/Skeleton';
+import { ThumbnailCardSkeletons } from '../../components/states/Skeleton';
 import type { TabScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { SPACING } from '../../theme';
@@ -51,7 +51,7 @@ function UserWatchlist({ userId, onOpenMap }: { userId: string; onOpenMap: () =>
 
   return (
     <Screen isScrollable={false} header={<TabHeader title={t('common.tabs.watchlist')} overline={overline} />}>
-      <QueryStates query={query} layout="list" skeleton={<SkeletonRows rowCount={4} />} emptyState={emptyState}>
+      <QueryStates query={query} layout="list" skeleton={<ThumbnailCardSkeletons />} emptyState={emptyState}>
         {(watchedShops) => (
           <ScreenList
             separator="gap"

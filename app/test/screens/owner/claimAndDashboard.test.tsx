@@ -139,3 +139,13 @@ describe('OwnerDashboardScreen', () => {
     expect(confirmVerifiedPrices).toHaveBeenCalledWith({ shopId: 'shop-1' });
   });
 });
+
+it('offers only the retry in a section that could not be loaded', async () => {
+  const { pressControl, backend } = await renderOwnerScreen('OwnerDashboard');
+  backend.getDocuments.mockRejectedValue(new AppError('offline', 'offline'));
+
+  await pressControl(/^Offers/);
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New offer' })).toBeNull();
+});

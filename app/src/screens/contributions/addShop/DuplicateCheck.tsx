@@ -10,7 +10,6 @@ import { ShopRow } from '../../../components/shops/ShopRow';
 import { PendingScreen } from '../../../components/states/PendingScreen';
 import { useStackNavigation } from '../../../routes';
 import { FormIntro } from '../FormIntro';
-import { FormSkeleton } from '../FormSkeleton';
 import { PositionPreview } from './PositionPreview';
 
 interface DuplicateCheckProps {
@@ -28,7 +27,7 @@ export function DuplicateCheck({ header, position, onMovePin, children }: Duplic
   const nearbyShops = query.data;
   const [isDismissed, setIsDismissed] = useState(false);
 
-  if (!nearbyShops) return <PendingScreen header={header} queries={[query]} skeleton={<FormSkeleton />} />;
+  if (!nearbyShops) return <PendingScreen header={header} queries={[query]} />;
   if (nearbyShops.length === 0 || isDismissed) return children;
 
   const footer = (

@@ -44,7 +44,9 @@ export function PostListScreen<Post extends NewsPost>({
   return (
     <Screen
       header={header}
-      footer={<Button label={t(`owner.${kind}.create`)} icon={Plus} onPress={sheet.openSheet} />}
+      footer={
+        !query.isLoadingError && <Button label={t(`owner.${kind}.create`)} icon={Plus} onPress={sheet.openSheet} />
+      }
       onRefresh={query.refetch}
     >
       <QueryStates query={query} skeleton={<CardSkeletons />} emptyState={emptyState}>
