@@ -40,11 +40,15 @@ export function CreateAccountScreen({ navigation }: StackScreenProps<'CreateAcco
     creation.mutate({ ...values, language, theme }, { onSuccess: completeSignIn, onError: handleError });
   });
 
+  const footer = (
+    <>
+      {getErrorCode(creation.error) !== 'handle-taken' && <ErrorBanner error={creation.error} />}
+      <Button label={t('auth.account.submit')} isLoading={creation.isPending} onPress={submitForm} />
+    </>
+  );
+
   return (
-    <Screen
-      header={<StackHeader />}
-      footer={<Button label={t('auth.account.submit')} isLoading={creation.isPending} onPress={submitForm} />}
-    >
+    <Screen header={<StackHeader />} footer={footer}>
       <AuthIntro title={t('auth.account.title')} message={t('auth.account.message')} />
       <FormTextField
         control={control}
@@ -57,7 +61,6 @@ export function CreateAccountScreen({ navigation }: StackScreenProps<'CreateAcco
         autoCorrect={false}
       />
       <DisplayNameField control={control} name="displayName" />
-      {getErrorCode(creation.error) !== 'handle-taken' && <ErrorBanner error={creation.error} />}
       <Column>
         <AppText variant="caption" color="textSecondary">
           {t('auth.account.consent')}

@@ -1,4 +1,4 @@
-import { LIMITS } from '@drehpunkt/domain';
+import { getErrorCode, LIMITS } from '@drehpunkt/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -6,6 +6,7 @@ import { TextButton } from '../../components/controls/TextButton';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { ErrorBanner } from '../../components/states/ErrorBanner';
 import type { StackScreenProps } from '../../routes';
 import { useServices } from '../../services/appServices';
 import { AuthIntro } from './AuthIntro';
@@ -39,18 +40,22 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
     if (nextCode.length === LIMITS.signInCodeLength) submitCode(nextCode);
   }
 
+  // A failed request says nothing about the code, so it does not mark the field as invalid.
+  const isCodeRefused = getErrorCode(signIn.error).startsWith('code-');
+  const footer = (
+    <>
+      {!isCodeRefused && <ErrorBanner error={signIn.error} />}
+      <Button label={t('common.actions.signIn')} isLoading={signIn.isPending} onPress={() => submitCode(code)} />
+    </>
+  );
+
   return (
-    <Screen
-      header={<StackHeader />}
-      footer={
-        <Button label={t('common.actions.signIn')} isLoading={signIn.isPending} onPress={() => submitCode(code)} />
-      }
-    >
+    <Screen header={<StackHeader />} footer={footer}>
       <AuthIntro
         title={t('auth.code.title')}
         message={t('auth.code.message', { email, minutes: LIMITS.signInCodeLifetimeMinutes })}
       />
-      <CodeField code={code} error={signIn.error} onChange={changeCode} />
+      <CodeField code={code} error={isCodeRefused ? signIn.error : null} onChange={changeCode} />
       <Row gap="md" justify="space-between">
         <ResendCode email={email} onSent={() => changeCode('')} />
         <TextButton label={t('auth.code.changeEmail')} onPress={() => navigation.goBack()} />

@@ -38,11 +38,15 @@ export function SignInEmailScreen({ navigation }: StackScreenProps<'SignInEmail'
     );
   });
 
+  const footer = (
+    <>
+      <ErrorBanner error={codeRequest.error} />
+      <Button label={t('auth.email.submit')} isLoading={codeRequest.isPending} onPress={submitForm} />
+    </>
+  );
+
   return (
-    <Screen
-      header={<StackHeader dismissal="close" />}
-      footer={<Button label={t('auth.email.submit')} isLoading={codeRequest.isPending} onPress={submitForm} />}
-    >
+    <Screen header={<StackHeader dismissal="close" />} footer={footer}>
       <AuthIntro title={t('auth.email.title')} message={t('auth.email.message')} />
       <FormTextField
         control={control}
@@ -58,7 +62,6 @@ export function SignInEmailScreen({ navigation }: StackScreenProps<'SignInEmail'
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-      <ErrorBanner error={codeRequest.error} />
     </Screen>
   );
 }

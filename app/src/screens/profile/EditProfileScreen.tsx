@@ -47,16 +47,19 @@ function ProfileForm({ user, header }: { user: User; header: ReactNode }): React
     update.mutate({ displayName, avatarPhotoId: upload.photoId ?? avatarPhotoId }, { onSuccess: handleSuccess });
   });
 
-  const saveButton = (
-    <Button
-      label={t('common.actions.save')}
-      isLoading={update.isPending || upload.isUploading}
-      isDisabled={Boolean(upload.photo?.errorCode)}
-      onPress={submitForm}
-    />
+  const footer = (
+    <>
+      <ErrorBanner error={update.error} />
+      <Button
+        label={t('common.actions.save')}
+        isLoading={update.isPending || upload.isUploading}
+        isDisabled={Boolean(upload.photo?.errorCode)}
+        onPress={submitForm}
+      />
+    </>
   );
   return (
-    <Screen header={header} footer={saveButton}>
+    <Screen header={header} footer={footer}>
       <AvatarField
         displayName={user.displayName}
         storedPhotoId={storedAvatar.value}
@@ -64,7 +67,6 @@ function ProfileForm({ user, header }: { user: User; header: ReactNode }): React
         onRemoveStoredPhoto={() => storedAvatar.onChange(null)}
       />
       <DisplayNameField control={control} name="displayName" />
-      <ErrorBanner error={update.error} />
       <Field label={t('auth.account.handle')} hint={t('profile.edit.handleHint')}>
         <AppText variant="bodyStrong">{formatHandle(user.handle)}</AppText>
       </Field>

@@ -34,13 +34,23 @@ it.each([
   ['code-expired', /has expired/],
   ['code-already-used', /already used/],
   ['code-attempt-limit', /5 wrong attempts/],
-  ['offline', /You're offline/],
 ])('explains the error %s', async (code, expected) => {
   const { user } = await renderCodeScreen({ verifySignInCode: () => Promise.reject(new AppError(code, code)) });
 
   await user.paste(screen.getByLabelText('Six-digit code'), '123456');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expected);
+});
+
+it('reports a failed request without marking the code as invalid', async () => {
+  const { user } = await renderCodeScreen({
+    verifySignInCode: () => Promise.reject(new AppError('offline', 'offline')),
+  });
+
+  await user.paste(screen.getByLabelText('Six-digit code'), '123456');
+
+  expect(await screen.findByText(/You're offline/)).toBeVisible();
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('retries a failed sign-in without verifying the consumed code again', async () => {
@@ -51,7 +61,7 @@ it('retries a failed sign-in without verifying the consumed code again', async (
   const { user, backend } = await renderCodeScreen({ verifySignInCode }, { 'users/alice': createUserFixture() });
   backend.signIn.mockRejectedValueOnce(new AppError('offline', 'offline'));
   await user.paste(screen.getByLabelText('Six-digit code'), '123456');
-  await screen.findByRole('alert');
+  await screen.findByText(/You're offline/);
 
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
   await advanceTimers();
