@@ -1,11 +1,19 @@
+import type { Language } from '@drehpunkt/domain';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { i18n } from '../i18n/i18n';
 import { useServices } from '../services/appServices';
+import type { SystemService } from '../services/system';
 import { useSettingsStore } from '../session/settingsStore';
 import { ThemeProvider } from '../theme';
 import { applyLayoutDirection } from './layoutDirection';
+
+async function applyLanguage(system: SystemService, language: Language): Promise<void> {
+  // `changeLanguage` renders every translated component again, even for the current language.
+  if (i18n.language !== language) await i18n.changeLanguage(language);
+  await applyLayoutDirection(system, language);
+}
 
 /** Applies the language and theme settings to everything below it. */
 export function SettingsProvider({ children }: { children: ReactNode }): ReactNode {
@@ -18,10 +26,7 @@ export function SettingsProvider({ children }: { children: ReactNode }): ReactNo
   useEffect(() => system.setTheme(theme), [system, theme]);
 
   useEffect(() => {
-    i18n
-      .changeLanguage(language)
-      .then(() => applyLayoutDirection(system, language))
-      .catch(reportError);
+    applyLanguage(system, language).catch(reportError);
   }, [system, reportError, language]);
 
   return (

@@ -7,7 +7,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Reply from 'lucide-react-native/icons/reply';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
@@ -30,14 +30,20 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'textPrimary', isFilled }: IconProps): ReactNode {
+/** Memoized, because react-native-svg parses every shape's attributes again on each render. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'textPrimary',
+  isFilled,
+}: IconProps): ReactNode {
   const { colors, isRtl } = useTheme();
   return (
     <View aria-hidden style={isRtl && DIRECTIONAL_ICONS.includes(Glyph) && styles.mirrored}>
       <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },
