@@ -1,6 +1,7 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
 import { createExpoConfig } from '../../app/config/expoConfig';
+import { DEMO_OPERATOR } from '../demoOperator';
 
 const sharedConfig = createExpoConfig({
   name: 'Drehpunkt Dev',
@@ -12,9 +13,4 @@ const sharedConfig = createExpoConfig({
   googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 });
 
-export default {
-  ...sharedConfig,
-  extra: {
-    operator: { name: 'Demo operator', address: 'Demo data, not a real address', email: 'operator@demo.example' },
-  },
-};
+export default { ...sharedConfig, extra: { operator: DEMO_OPERATOR } };

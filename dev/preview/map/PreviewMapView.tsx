@@ -41,6 +41,9 @@ function createMap(container: HTMLElement, isInteractive: boolean): LibreMap {
   });
   map.touchZoomRotate.disableRotation();
   map.getCanvas().style.outline = 'none';
+  // Screenshots wait for the canvas through this attribute.
+  map.on('dataloading', () => container.setAttribute('aria-busy', 'true'));
+  map.on('idle', () => container.removeAttribute('aria-busy'));
   return map;
 }
 

@@ -1,10 +1,10 @@
-import type { PushService, PushServices } from '@drehpunkt/app/src/services/push';
+import type { PushService } from '@drehpunkt/app/src/services/push';
 
 const PERMISSION_STORAGE_KEY = 'preview.pushPermission';
 const TOKEN_STORAGE_KEY = 'preview.pushToken';
 
 /** Receives no notifications. Grants the permission on request, unless the stored value is `blocked`. */
-const browserPush: PushService = {
+export const browserPush: PushService = {
   async getPermission() {
     const permission = localStorage.getItem(PERMISSION_STORAGE_KEY);
     return permission === 'granted' || permission === 'blocked' ? permission : 'undetermined';
@@ -28,7 +28,3 @@ const browserPush: PushService = {
   consumeLaunchUrl: () => null,
   watchTaps: () => () => {},
 };
-
-export function createPreviewPushServices(): PushServices {
-  return { push: browserPush };
-}
