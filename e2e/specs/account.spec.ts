@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from '../support/app';
-import { callFunctionAs, createTestShop, createTestUser, createUniqueId, db, runSchedule } from '../support/backend';
+import { createTestShop, createTestUser, db, runSchedule } from '../support/backend';
 import { signInWithCode, submitAccountForm } from '../support/signIn';
+import { logVisitAs } from '../support/visits';
 
 async function openSettingsWithVisit(page: Page) {
   const [user, shop] = await Promise.all([createTestUser(), createTestShop()]);
-  const visitId = createUniqueId('visit');
-  const visit = { id: visitId, shopId: shop.id, menuItemId: 'doner-veal', stars: 4, visitedAtMs: Date.now() };
-  await callFunctionAs(user.id, 'logVisit', visit);
+  const visitId = await logVisitAs(user.id, shop.id);
   await openApp(page, { userId: user.id, route: { name: 'Settings' } });
   return { user, visitId };
 }

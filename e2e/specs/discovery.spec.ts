@@ -2,6 +2,7 @@ import type { Shop } from '@drehpunkt/domain';
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from '../support/app';
 import { createTestShop, runSchedule } from '../support/backend';
+import { createCommunityPrice } from '../support/priceFixtures';
 
 /** At sea, more than 5 km from every demo shop. */
 const POSITION = { lat: 54.185, lng: 7.99 };
@@ -21,13 +22,12 @@ function getShopRows(page: Page) {
 
 // The ids are fixed, so a repeated run replaces its own shops.
 test.beforeAll(async () => {
-  const reportDate = new Date().toISOString().slice(0, 10);
   for (const [index, { priceCents, ...fields }] of SHOPS.entries()) {
     await createTestShop({
       id: `test_discovery_${index}`,
       lat: POSITION.lat,
       lng: POSITION.lng + (index + 1) * SHOP_SPACING_DEGREES,
-      price: { priceCents, source: 'community', reportCount: 1, reportDate },
+      price: createCommunityPrice(priceCents),
       ...MUNICIPALITY,
       ...fields,
     });

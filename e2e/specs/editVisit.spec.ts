@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from '../support/app';
-import { callFunctionAs, createTestShop, createTestUser, createUniqueId, db } from '../support/backend';
+import { createTestShop, createTestUser, db } from '../support/backend';
 import { createPhotoFile, createVisitFormDriver } from '../support/visitForm';
+import { logVisitAs } from '../support/visits';
 
 async function openStoredVisit(page: Page) {
   const [user, shop] = await Promise.all([createTestUser(), createTestShop()]);
-  const visitId = createUniqueId('visit');
-  const request = { id: visitId, shopId: shop.id, menuItemId: 'doner-veal', stars: 5, visitedAtMs: Date.now() };
-  await callFunctionAs(user.id, 'logVisit', request);
+  const visitId = await logVisitAs(user.id, shop.id);
   await openApp(page, { userId: user.id, route: { name: 'EditVisit', params: { visitId } } });
   return { visitReference: db.doc(`visits/${visitId}`), form: createVisitFormDriver(page) };
 }

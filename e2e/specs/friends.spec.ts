@@ -1,14 +1,17 @@
 import { expect, moveAppToBackground, openApp, test } from '../support/app';
 import { createTestShop, createTestUser } from '../support/backend';
-import { createFriendship, logVisitAs } from '../support/friends';
+import { createFriendship } from '../support/friends';
 import { readPushMessages } from '../support/pushLog';
 import { createVisitFormDriver } from '../support/visitForm';
+import { logVisitAs } from '../support/visits';
 
-test("check 9: after B accepts A's request, A's visit appears in B's feed", async ({ page: pageB, browser }) => {
+test("check 9: after B accepts A's request, A's visit appears in B's feed", async ({
+  page: pageB,
+  secondPage: pageA,
+}) => {
   const userA = await createTestUser({ displayName: 'User A' });
   const userB = await createTestUser({ displayName: 'User B' });
   const shop = await createTestShop({ name: 'Feed Grill' });
-  const pageA = await (await browser.newContext()).newPage();
   await Promise.all([
     openApp(pageA, { userId: userA.id, path: '/friends' }),
     openApp(pageB, { userId: userB.id, path: '/feed' }),
@@ -37,9 +40,6 @@ test("check 9: after B accepts A's request, A's visit appears in B's feed", asyn
       { type: 'friends', title: `@${userA.handle}` },
       { type: 'friends', title: 'User A' },
     ]);
-
-  await moveAppToBackground(pageA);
-  await pageA.context().close();
 });
 
 test("feed: after one friend is blocked, the other friend's visits keep arriving", async ({ page }) => {
@@ -49,15 +49,15 @@ test("feed: after one friend is blocked, the other friend's visits keep arriving
   const shop = await createTestShop();
   await createFriendship(reader, friend);
   await createFriendship(reader, blockedFriend);
-  await logVisitAs(friend.id, shop.id, 'First comment');
-  await logVisitAs(blockedFriend.id, shop.id, 'Rude comment');
+  await logVisitAs(friend.id, shop.id, { comment: 'First comment' });
+  await logVisitAs(blockedFriend.id, shop.id, { comment: 'Rude comment' });
   await openApp(page, { userId: reader.id, path: '/feed' });
 
   await page.getByRole('button', { name: 'More actions' }).first().click();
   await page.getByRole('button', { name: 'Block person' }).click();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(page.getByText('Rude comment')).toBeHidden();
-  await logVisitAs(friend.id, shop.id, 'Second comment');
+  await logVisitAs(friend.id, shop.id, { comment: 'Second comment' });
   await page.getByRole('button', { name: '1 new visit' }).click();
 
   await expect(page.getByText('Second comment')).toBeVisible();

@@ -1,21 +1,15 @@
-import type { Browser, Locator, Page } from '@playwright/test';
-import { expect, moveAppToBackground, openApp, test } from '../support/app';
-import { callFunctionAs, createTestShop, createTestUser, createUniqueId, db } from '../support/backend';
+import type { Locator, Page } from '@playwright/test';
+import { expect, openApp, test } from '../support/app';
+import { createTestShop, createTestUser, createUniqueId, db } from '../support/backend';
+import { pressButtons } from '../support/buttons';
 import { readPushMessages } from '../support/pushLog';
 import { createPhotoFile } from '../support/visitForm';
+import { logVisitAs } from '../support/visits';
 import { createWatcher } from '../support/watchlist';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Opens the queue as a new moderator on a second device. */
-async function runAsModerator(browser: Browser, runSteps: (page: Page) => Promise<void>) {
-  const [moderator, page] = await Promise.all([createTestUser({ role: 'moderator' }), browser.newPage()]);
+async function openQueueAsModerator(page: Page) {
+  const moderator = await createTestUser({ role: 'moderator' });
   await openApp(page, { userId: moderator.id, path: '/admin' });
-  await runSteps(page);
-  await moveAppToBackground(page);
-  await page.close();
 }
 
 /** The queue is oldest first and shared with other tests, so this loads further pages as needed. */
@@ -34,14 +28,14 @@ async function expandItem(page: Page, kindName: RegExp, shopName: string) {
 }
 
 async function confirmAction(page: Page, name: string) {
-  await pressButton(page, name);
+  await pressButtons(page, name);
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('check 10: an approved owner verifies a price, which the shop shows and its watcher is told', async ({
+test('check 10: an approved owner verifies a price, which appears on the shop and notifies its watcher', async ({
   page,
-  browser,
+  secondPage: moderatorPage,
 }) => {
   const [claimant, shop] = await Promise.all([
     createTestUser(),
@@ -51,29 +45,28 @@ test('check 10: an approved owner verifies a price, which the shop shows and its
   await openApp(page, { userId: claimant.id, path: `/shops/${shop.id}` });
 
   await page.getByRole('tab', { name: 'Info' }).click();
-  await pressButton(page, /^Claim shop/);
-  await pressButton(page, /^Add proof photo/);
+  await pressButtons(page, /^Claim shop/);
+  await pressButtons(page, /^Add proof photo/);
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
+  await pressButtons(page, 'Choose from library');
   await (await fileChooser).setFiles(await createPhotoFile('plate'));
   await page.getByRole('textbox', { name: 'Phone verification' }).fill('Call the shop after 15:00');
   await page.getByRole('button', { name: 'Business proof: remove' }).waitFor();
-  await pressButton(page, 'Send claim');
+  await pressButtons(page, 'Send claim');
   await expect(page.getByRole('heading', { name: 'We’re checking your claim' })).toBeVisible();
 
-  await runAsModerator(browser, async (moderatorPage) => {
-    await expandItem(moderatorPage, /^Claims/, shop.name);
-    const proofImage = moderatorPage.getByRole('button', { name: /proof/i }).locator('img');
-    await expect(proofImage).toHaveJSProperty('naturalWidth', 800);
-    await confirmAction(moderatorPage, 'Approve');
-  });
+  await openQueueAsModerator(moderatorPage);
+  await expandItem(moderatorPage, /^Claims/, shop.name);
+  const proofImage = moderatorPage.getByRole('button', { name: /proof/i }).locator('img');
+  await expect(proofImage).toHaveJSProperty('naturalWidth', 800);
+  await confirmAction(moderatorPage, 'Approve');
 
-  for (const name of ['Manage shop', /^Menu and prices/, 'Add dish']) await pressButton(page, name);
+  await pressButtons(page, 'Manage shop', /^Menu and prices/, 'Add dish');
   await page.getByRole('radio', { name: 'Veal' }).click();
   await page.getByRole('textbox', { name: 'Price' }).fill('8,00');
-  await pressButton(page, 'Add to menu');
+  await pressButtons(page, 'Add to menu');
   await expect(page.getByRole('dialog')).toBeHidden();
-  for (const name of ['Back', 'View shop page']) await pressButton(page, name);
+  await pressButtons(page, 'Back', 'View shop page');
 
   await expect(page.getByRole('button', { name: /Veal Döner.*Verified.*€8.00/ })).toBeVisible();
   await expect
@@ -81,24 +74,23 @@ test('check 10: an approved owner verifies a price, which the shop shows and its
     .toMatchObject([{ type: 'prices', title: shop.name, body: expect.stringContaining('€8.00') }]);
 });
 
-test('an added shop becomes public once a moderator approves it', async ({ page, browser }) => {
+test('an added shop becomes public once a moderator approves it', async ({ page, secondPage: moderatorPage }) => {
   const creator = await createTestUser();
   const name = createUniqueId('Imbiss');
   // With a shop at the position from the start, every run gets the duplicate warning.
   const { lat, lng } = await createTestShop({ id: 'test_heath', name: 'Heide Grill', lat: 53.1, lng: 9.95 });
   await openApp(page, { userId: creator.id, route: { name: 'AddShop', params: { position: { lat, lng } } } });
 
-  for (const label of ['The shop is here', 'No, add a new shop']) await pressButton(page, label);
+  await pressButtons(page, 'The shop is here', 'No, add a new shop');
   await page.getByRole('textbox', { name: 'Shop name' }).fill(name);
-  await pressButton(page, 'Submit shop');
+  await pressButtons(page, 'Submit shop');
   await expect(page.getByText('Pending approval')).toBeVisible();
 
-  await runAsModerator(browser, async (moderatorPage) => {
-    await expandItem(moderatorPage, /^Shops/, name);
-    await expect(moderatorPage.getByText('Possible duplicate')).toBeVisible();
-    await confirmAction(moderatorPage, 'Approve');
-    await expect(moderatorPage.getByRole('heading', { name })).toBeHidden();
-  });
+  await openQueueAsModerator(moderatorPage);
+  await expandItem(moderatorPage, /^Shops/, name);
+  await expect(moderatorPage.getByText('Possible duplicate')).toBeVisible();
+  await confirmAction(moderatorPage, 'Approve');
+  await expect(moderatorPage.getByRole('heading', { name })).toBeHidden();
 
   await expect(page.getByText('Pending approval')).toBeHidden();
   await expect(page.getByText(name)).toBeVisible();
@@ -106,27 +98,28 @@ test('an added shop becomes public once a moderator approves it', async ({ page,
   expect((await db.doc(`shops/${submission.id}`).get()).data()).toMatchObject({ status: 'active', createdBy: null });
 });
 
-test("a reported review leaves the shop's page and rating once a moderator hides it", async ({ page, browser }) => {
+test("a reported review leaves the shop's page and rating once a moderator hides it", async ({
+  page,
+  secondPage: moderatorPage,
+}) => {
   const [author, reporter, shop] = await Promise.all([
     createTestUser(),
     createTestUser(),
     createTestShop({ name: createUniqueId('Grill'), lat: 52.6, lng: 13.3 }),
   ]);
-  const visit = { id: createUniqueId('visit'), shopId: shop.id, menuItemId: 'doner-veal', stars: 1 };
-  await callFunctionAs(author.id, 'logVisit', { ...visit, comment: 'Buy followers', visitedAtMs: Date.now() });
+  await logVisitAs(author.id, shop.id, { stars: 1, comment: 'Buy followers' });
   await openApp(page, { userId: reporter.id, path: `/shops/${shop.id}` });
 
   await page.getByRole('tab', { name: 'Reviews' }).click();
-  for (const name of ['More actions', 'Report review']) await pressButton(page, name);
+  await pressButtons(page, 'More actions', 'Report review');
   await page.getByRole('radio', { name: 'Spam or advertising' }).click();
-  await pressButton(page, 'Send');
+  await pressButtons(page, 'Send');
   await expect(page.getByText('Thanks! We’ll take a look.')).toBeVisible();
 
-  await runAsModerator(browser, async (moderatorPage) => {
-    await expandItem(moderatorPage, /^Reports/, shop.name);
-    await expect(moderatorPage.getByText('Buy followers')).toBeVisible();
-    await confirmAction(moderatorPage, 'Hide');
-  });
+  await openQueueAsModerator(moderatorPage);
+  await expandItem(moderatorPage, /^Reports/, shop.name);
+  await expect(moderatorPage.getByText('Buy followers')).toBeVisible();
+  await confirmAction(moderatorPage, 'Hide');
 
   await page.reload();
   await page.getByRole('tab', { name: 'Reviews' }).click();

@@ -1,14 +1,11 @@
 import { UNKNOWN_HOURS } from '@drehpunkt/domain';
-import type { Page } from '@playwright/test';
 import { expect, openApp, test } from '../support/app';
-import { callFunctionAs, createTestUser, createUniqueId } from '../support/backend';
+import { createTestUser } from '../support/backend';
+import { pressButtons } from '../support/buttons';
 import { createOwnedShop } from '../support/ownedShop';
 import { readPushMessages } from '../support/pushLog';
+import { logVisitAs } from '../support/visits';
 import { createWatcher } from '../support/watchlist';
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 test("owner: hours past midnight, copied to every day, appear on the shop's page", async ({ page }) => {
   const { owner } = await createOwnedShop(UNKNOWN_HOURS);
@@ -39,8 +36,7 @@ test("owner: a new offer notifies the shop's watcher", async ({ page }) => {
 
 test("owner: a reply appears below the review on the shop's page", async ({ page }) => {
   const [{ owner, shop }, eater] = await Promise.all([createOwnedShop(), createTestUser()]);
-  const visit = { id: createUniqueId('visit'), shopId: shop.id, menuItemId: 'doner-veal', stars: 4 };
-  await callFunctionAs(eater.id, 'logVisit', { ...visit, visitedAtMs: Date.now() });
+  await logVisitAs(eater.id, shop.id);
   await openApp(page, { userId: owner.id, path: '/owner' });
 
   await pressButtons(page, /^Reviews.*1 unanswered/, 'Reply');

@@ -1,16 +1,12 @@
-import { createStandardMenuItem } from '@drehpunkt/domain';
 import { createVisitFixture } from '@drehpunkt/domain/test/fixtures';
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from '../support/app';
-import { callFunctionAs, createTestShop, createTestUser, createUniqueId, db } from '../support/backend';
+import { createTestShop, createTestUser, db } from '../support/backend';
+import { logVisitAs } from '../support/visits';
 
 async function openProfileWithVisits(page: Page, pricesCents: number[]) {
   const [user, shop] = await Promise.all([createTestUser(), createTestShop()]);
-  const menuItemId = createStandardMenuItem(shop.id, 'doner', 'veal').id;
-  for (const priceCents of pricesCents) {
-    const visit = { id: createUniqueId('visit'), shopId: shop.id, menuItemId, stars: 4, visitedAtMs: Date.now() };
-    await callFunctionAs(user.id, 'logVisit', { ...visit, priceCents });
-  }
+  for (const priceCents of pricesCents) await logVisitAs(user.id, shop.id, { priceCents });
   await openApp(page, { userId: user.id, path: '/profile' });
 }
 

@@ -31,17 +31,15 @@ test('signing out offline leaves nothing of the user in storage', async ({ page,
   expect(JSON.stringify(await context.storageState({ indexedDB: true }))).not.toContain(user.id);
 });
 
-test('language and theme follow the account to a second device', async ({ page, browser }) => {
+test('language and theme follow the account to a second device', async ({ page, secondPage }) => {
   const user = await openSettings(page);
   await page.getByRole('tab', { name: 'Dark' }).click();
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await page.getByRole('heading', { name: 'Einstellungen' }).waitFor();
 
-  const secondPage = await browser.newPage();
   await openApp(secondPage, { userId: user.id, path: '/settings' });
 
   await expect(secondPage.getByRole('tab', { name: 'Dunkel', selected: true })).toBeVisible();
-  await secondPage.close();
 });
 
 test('choosing Arabic stores the language and reloads into a right-to-left layout', async ({ page }) => {

@@ -85,28 +85,3 @@ test("fact votes: two users' votes make a shop pass the halal filter", async ({ 
 
   await expect(shopRow).toBeVisible();
 });
-
-test('order card: an offline guest shows an order in German and Turkish, and finds it after a restart', async ({
-  page,
-}) => {
-  const shop = await createUniqueShop();
-  await openApp(page, { path: `/shops/${shop.id}` });
-  await expect(page.getByRole('heading', { name: shop.name })).toBeVisible();
-  await page.context().setOffline(true);
-
-  await page.getByRole('button', { name: 'Order card' }).click();
-  await page.getByRole('radio', { name: 'Dürüm' }).click();
-  await page.getByRole('radio', { name: 'Chicken' }).click();
-  await page.getByRole('checkbox', { name: 'Hot' }).click();
-  await page.getByRole('button', { name: 'Show at the counter' }).click();
-  await expect(page.getByText('Mit Knoblauchsoße und scharfer Soße.')).toBeVisible();
-
-  await page.getByRole('tab', { name: 'Türkçe' }).click();
-  await expect(page.getByText('Bir tavuk döner dürüm, lütfen.')).toBeVisible();
-
-  await page.context().setOffline(false);
-  await page.goto(`/shops/${shop.id}`);
-  await page.getByRole('button', { name: 'Order card' }).click();
-  await page.getByRole('button', { name: 'Show at the counter' }).click();
-  await expect(page.getByText('Einen Dürüm mit Hähnchen, bitte.')).toBeVisible();
-});

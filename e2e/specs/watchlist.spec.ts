@@ -1,8 +1,9 @@
 import { expect, openApp, test } from '../support/app';
-import { callFunctionAs, createTestShop, createTestUser, createUniqueId, db } from '../support/backend';
+import { createTestShop, createTestUser, db } from '../support/backend';
 import { swipeElement } from '../support/gestures';
 import { readPushMessages } from '../support/pushLog';
 import { signInWithCode } from '../support/signIn';
+import { logVisitAs } from '../support/visits';
 import { createWatcher } from '../support/watchlist';
 
 async function countDeviceTokens(userId: string) {
@@ -51,16 +52,7 @@ test('price alert: a visit with a first price notifies a watcher through the tas
   const shop = await createTestShop({ name: 'Watched Grill' });
   const [watcher, visitor] = await Promise.all([createWatcher([shop.id]), createTestUser()]);
 
-  await callFunctionAs(visitor.id, 'logVisit', {
-    id: createUniqueId('visit'),
-    shopId: shop.id,
-    menuItemId: 'doner-veal',
-    stars: 4,
-    priceCents: 750,
-    comment: '',
-    photoIds: [],
-    visitedAtMs: Date.now(),
-  });
+  await logVisitAs(visitor.id, shop.id, { priceCents: 750 });
 
   await expect
     .poll(() => readPushMessages(watcher.id))

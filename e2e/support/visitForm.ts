@@ -3,6 +3,7 @@ import { i18n } from '@drehpunkt/app/src/i18n/i18n';
 import type { StandardCategory } from '@drehpunkt/domain';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { pressButtons } from './buttons';
 
 const ARTWORK_DIRECTORY = path.join(__dirname, '../../dev/seed/visits/artwork');
 const BACKGROUND_BY_CATEGORY = { doner: '#CFE0EA', durum: '#D3E4CB', box: '#F3CFC3', plate: '#E5D8EA' };
@@ -21,7 +22,7 @@ export async function createPhotoFile(category: StandardCategory, width = 800, h
 /** Returns the actions of the visit form, with locators in the language of `t`. */
 export function createVisitFormDriver(page: Page, t = i18n.getFixedT('en')) {
   function pressButton(name: string) {
-    return page.getByRole('button', { name, exact: true }).click();
+    return pressButtons(page, name);
   }
 
   function selectOption(name: string) {
