@@ -1,5 +1,6 @@
 import type { AppServices } from '@drehpunkt/app/src/services/appServices';
 import type { Backend, Observer } from '@drehpunkt/app/src/services/backend';
+import type { ImagePicker } from '@drehpunkt/app/src/services/photos';
 import { useSessionStore } from '@drehpunkt/app/src/session/sessionStore';
 import type { Language, User } from '@drehpunkt/domain';
 import type { InitialState } from '@react-navigation/native';
@@ -8,6 +9,8 @@ interface LaunchOptions {
   userId?: string;
   language?: Language;
   navigationState?: InitialState;
+  /** In a browser, expo-image-picker always grants the camera permission. */
+  isCameraBlocked?: boolean;
 }
 
 const STORAGE_KEY = 'preview.launchOptions';
@@ -16,12 +19,14 @@ const STORAGE_KEY = 'preview.launchOptions';
 export async function applyLaunchOptions(
   services: AppServices,
 ): Promise<{ services: AppServices; initialState?: InitialState }> {
-  const { userId, language, navigationState }: LaunchOptions = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
+  const options: LaunchOptions = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
+  const { userId, language, navigationState, isCameraBlocked } = options;
   localStorage.removeItem(STORAGE_KEY);
 
   if (userId) await signInWithoutCode(services.backend, userId);
   const backend = userId && language ? overrideUserLanguage(services.backend, userId, language) : services.backend;
-  return { services: { ...services, backend }, initialState: navigationState };
+  const imagePicker = isCameraBlocked ? blockCamera(services.imagePicker) : services.imagePicker;
+  return { services: { ...services, backend, imagePicker }, initialState: navigationState };
 }
 
 /** The Auth emulator accepts unsigned JSON as a custom token. */
@@ -41,4 +46,8 @@ function overrideUserLanguage(backend: Backend, userId: string, language: Langua
         onData: (data) => observer.onData(data && path === `users/${userId}` ? { ...data, language } : data),
       }),
   };
+}
+
+function blockCamera(imagePicker: ImagePicker): ImagePicker {
+  return { ...imagePicker, requestCameraPermission: async () => 'blocked' };
 }

@@ -1,65 +1,49 @@
 import { randomUUID } from 'node:crypto';
+import { DEMO_USERS } from '../../dev/seed/demoUsers';
 import { callFunctionAs, createTestUser, db } from '../support/backend';
+import { createOutlyingShop } from '../support/outlyingShop';
 import { createOwnedShop } from '../support/ownedShop';
+import { FIRESTORE_URL_GLOB, holdNextCall } from '../support/requests';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
+import { logVisitAs } from '../support/visits';
 
-const MODERATOR_ID = 'demo-moderator';
+const MODERATOR_ID = DEMO_USERS.moderator.id;
 
-/** Each action takes translation keys. */
-function createDriver({ page, t, saveScreenshot }) {
-  return {
-    async pressButtons(...keys: string[]) {
-      for (const key of keys) {
-        const name = t(key);
-        await page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first().click();
-      }
-    },
-    async captureState(name: string, expectedKey: string) {
-      await page.getByText(t(expectedKey)).filter({ visible: true }).first().waitFor();
-      await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
-      await saveScreenshot(`admin-${name}`);
-    },
-    async closeSheet() {
-      await page.getByRole('dialog').click({ position: { x: 8, y: 8 } });
-      await page.getByRole('dialog').waitFor({ state: 'hidden' });
-    },
-  };
-}
-
-/** Hides a new review and suspends its author. */
-async function createLogEntries() {
-  const [{ shop }, author] = await Promise.all([createOwnedShop(), createTestUser()]);
-  const visit = { id: randomUUID(), shopId: shop.id, menuItemId: 'doner-veal', stars: 1, visitedAtMs: Date.now() };
-  await callFunctionAs(author.id, 'logVisit', { ...visit, comment: 'Kommt lieber zu uns, zwei Straßen weiter!' });
-  const target = { kind: 'review', visitId: visit.id };
+async function hideContentAndSuspendAuthor(target: object, reason: string) {
+  await callFunctionAs(MODERATOR_ID, 'moderateContent', { target, action: 'hide', reason });
   await callFunctionAs(MODERATOR_ID, 'moderateContent', { target, action: 'suspend', reason: 'Wiederholte Werbung' });
-  await callFunctionAs(MODERATOR_ID, 'moderateContent', { target, action: 'hide', reason: 'Spam oder Werbung' });
 }
 
-captureAllVariants('admin screens', async (scenario) => {
-  const { pressButtons, captureState, closeSheet } = createDriver(scenario);
-  await Promise.all([createLogEntries(), scenario.launchApp({ userId: MODERATOR_ID, path: '/admin' })]);
-  await captureState('claim', 'owner.claim.phoneNote');
-  await pressButtons('admin.kinds.shop');
-  await captureState('shop', 'admin.queue.duplicateTitle');
-  await pressButtons('admin.kinds.menuItem');
-  await captureState('dish', 'contributions.menuItem.listed');
-  await pressButtons('admin.kinds.report');
-  await captureState('review', 'admin.actions.suspend');
-  await pressButtons('admin.actions.hide');
-  await captureState('sheet-hide', 'admin.effects.hide');
-  await closeSheet();
-  await pressButtons('common.actions.more', 'shop.actions.moderate');
-  await captureState('moderate-shop', 'admin.shop.priceReports');
-  await pressButtons('common.actions.back', 'contributions.issues.hours');
-  await captureState('correction', 'admin.queue.current');
-  await pressButtons('admin.log.open');
-  await captureState('log', 'admin.actions.restore');
+async function createLogEntries() {
+  const [shop, author] = await Promise.all([createOutlyingShop(), createTestUser()]);
+  const visitId = await logVisitAs(author.id, shop.id, {
+    stars: 1,
+    comment: 'Kommt lieber zu uns, zwei Straßen weiter!',
+  });
+  await hideContentAndSuspendAuthor({ kind: 'review', visitId }, 'Spam oder Werbung');
+}
+
+captureAllVariants('admin screens', async (app) => {
+  await Promise.all([createLogEntries(), app.launchApp({ userId: MODERATOR_ID, path: '/admin' })]);
+  await app.saveScreenshot('admin-claim', 'owner.claim.phoneNote');
+  await app.selectRadio('admin.kinds.shop');
+  await app.saveScreenshot('admin-shop', 'admin.queue.duplicateTitle');
+  await app.selectRadio('admin.kinds.menuItem');
+  await app.saveScreenshot('admin-dish', 'contributions.menuItem.listed');
+  await app.selectRadio('admin.kinds.report');
+  await app.saveScreenshot('admin-review', 'admin.actions.suspend');
+  await app.pressButtons('admin.actions.hide');
+  await app.saveScreenshot('admin-sheet-hide', 'admin.effects.hide');
+  await app.closeSheet();
+  await app.pressButtons('common.actions.more', 'shop.actions.moderate');
+  await app.saveScreenshot('admin-moderate-shop', 'admin.shop.priceReports');
+  await app.pressButtons('common.actions.back', 'contributions.issues.hours');
+  await app.saveScreenshot('admin-correction', 'admin.queue.current');
+  await app.pressButtons('admin.log.open');
+  await app.saveScreenshot('admin-log', 'admin.actions.restore');
 });
 
-captureDefaultVariant('admin states', async (scenario) => {
-  const { page } = scenario;
-  const { pressButtons, captureState, closeSheet } = createDriver(scenario);
+captureDefaultVariant('admin decisions', async ({ page, t, ...app }) => {
   const { shop, owner } = await createOwnedShop();
   const target = { kind: 'shop', shopId: shop.id };
   const correction = { kind: 'position', lat: shop.lat, lng: shop.lng + 0.0006 };
@@ -67,58 +51,63 @@ captureDefaultVariant('admin states', async (scenario) => {
   await callFunctionAs(owner.id, 'reportIssue', report);
   // The test process cannot load the boundaries, with which reportIssue checks a position.
   await db.doc(`issueReports/${report.id}`).update({ correction });
-  await scenario.launchApp({ userId: MODERATOR_ID, path: '/admin' });
+  await app.launchApp({
+    userId: MODERATOR_ID,
+    route: [{ name: 'ModerateShop', params: { shopId: shop.id } }, { name: 'AdminQueue' }],
+  });
 
-  await pressButtons('owner.claim.proof');
-  await captureState('state-proof', 'common.actions.done');
-  await closeSheet();
-  await pressButtons('admin.actions.approve');
-  await captureState('state-approve', 'admin.approvals.claim');
-  await closeSheet();
-  await pressButtons('admin.kinds.report', 'contributions.issues.spam');
-  await captureState('state-photo', 'admin.actions.suspend');
-  await pressButtons('contributions.issues.position');
-  await captureState('state-position', 'admin.queue.current');
-
+  await app.pressButtons('owner.claim.proof');
+  await app.saveScreenshot('admin-proof', 'common.actions.done');
+  await app.closeSheet();
+  await app.pressButtons('admin.actions.approve');
+  await app.saveScreenshot('admin-sheet-approve', 'admin.approvals.claim');
+  await app.closeSheet();
+  await app.selectRadio('admin.kinds.report');
+  await app.pressButtons('contributions.issues.spam');
+  await app.saveScreenshot('admin-photo', 'admin.actions.suspend');
+  await app.pressButtons('contributions.issues.position');
+  await app.saveScreenshot('admin-position', 'admin.queue.current');
+  await app.pressButtons('common.actions.more');
+  await app.saveScreenshot('admin-menu', 'shop.actions.moderate');
+  await app.closeSheet();
   await db.doc(`issueReports/${report.id}`).delete();
-  await callFunctionAs(MODERATOR_ID, 'revokeOwnership', { shopId: shop.id, ownerId: owner.id, reason: 'Verkauft' });
-  await pressButtons('common.actions.more');
-  await captureState('state-menu', 'shop.actions.moderate');
-  await pressButtons('shop.actions.moderate', 'admin.actions.hide');
-  const confirmButton = page.getByRole('dialog').getByRole('button', { name: scenario.t('admin.actions.hide') });
-  await confirmButton.click();
-  await captureState('state-reason-missing', 'errors.required');
-  await page.getByRole('textbox').fill('Dauerhaft geschlossen');
-  await confirmButton.click();
-  await captureState('state-hidden-shop', 'admin.shop.hidden');
-  await pressButtons('common.actions.back');
 
+  await app.pressButtons('common.actions.back', 'admin.actions.hide');
+  const confirmButton = page.getByRole('dialog').getByRole('button', { name: t('admin.actions.hide') });
+  await confirmButton.click();
+  await app.saveScreenshot('admin-reason-missing', 'errors.required');
+  await app.fillField('admin.reason', 'Dauerhaft geschlossen');
+  await app.captureSubmission('admin-reason', 'moderateContent', () => confirmButton.click());
+  await confirmButton.click();
+  await app.saveScreenshot('admin-hidden-shop', 'admin.shop.hidden');
+});
+
+captureDefaultVariant('empty admin queue and log', async ({ page, ...app }) => {
+  // The shared database always has pending items, so the queries are redirected to a status that no document has.
+  await page.route(FIRESTORE_URL_GLOB, (route, request) =>
+    route.continue({ postData: request.postData()?.replaceAll('pending', 'unknown') }),
+  );
   await page.route('**/listModerationLog', (route) =>
     route.fulfill({ json: { result: { items: [], nextCursor: null } } }),
   );
-  await pressButtons('admin.log.open');
-  await captureState('state-empty-log', 'admin.log.emptyTitle');
-  await pressButtons('admin.log.openQueue');
-  await page.context().setOffline(true);
-  await captureState('state-offline', 'common.offline.title');
-  await pressButtons('admin.kinds.menuItem');
-  await captureState('state-error', 'common.offline.message');
+  await app.launchApp({ userId: MODERATOR_ID, route: { name: 'AdminQueue' } });
+  await app.saveScreenshot('admin-queue-empty', 'admin.queue.emptyTitle');
+
+  const failCall = await holdNextCall(page, 'listModerationLog');
+  await app.pressButtons('admin.log.open');
+  await failCall();
+  await app.saveScreenshot('admin-log-server-error', 'common.loadFailed');
+
+  await app.pressButtons('common.actions.retry');
+  await app.saveScreenshot('admin-log-empty', 'admin.log.emptyTitle');
 });
 
-captureDefaultVariant('admin queue for a guest', async (scenario) => {
-  await scenario.launchApp({ path: '/admin' });
-  await createDriver(scenario).captureState('access-guest', 'admin.access.guest');
-});
-
-captureDefaultVariant('admin queue and notices for a user', async (scenario) => {
-  const { pressButtons, captureState } = createDriver(scenario);
+captureDefaultVariant('admin queue and notices for a user', async (app) => {
   const { shop, owner } = await createOwnedShop();
-  await scenario.launchApp({ userId: owner.id, route: { name: 'AdminQueue' } });
-  await captureState('access-user', 'admin.access.user');
+  await app.launchApp({ userId: owner.id, route: { name: 'AdminQueue' } });
+  await app.saveScreenshot('admin-access-denied', 'admin.access.user');
 
-  const target = { kind: 'shop', shopId: shop.id };
-  await callFunctionAs(MODERATOR_ID, 'moderateContent', { target, action: 'hide', reason: 'Dauerhaft geschlossen' });
-  await callFunctionAs(MODERATOR_ID, 'moderateContent', { target, action: 'suspend', reason: 'Wiederholte Werbung' });
-  await pressButtons('common.actions.back');
-  await captureState('access-notices', 'admin.notices.suspended');
+  await hideContentAndSuspendAuthor({ kind: 'shop', shopId: shop.id }, 'Dauerhaft geschlossen');
+  await app.pressButtons('common.actions.back');
+  await app.saveScreenshot('profile-notices', 'admin.notices.suspended');
 });

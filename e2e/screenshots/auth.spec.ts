@@ -1,32 +1,37 @@
 import { createUniqueId, readSignInCode } from '../support/backend';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
 
-captureAllVariants('sign-in', async ({ page, t, launchApp, saveScreenshot }) => {
-  const email = `${createUniqueId('demo')}@test.example`;
-  await launchApp({ route: { name: 'SignInEmail' } });
-  await saveScreenshot('auth-email');
+function createEmailAddress() {
+  return `${createUniqueId('demo')}@test.example`;
+}
 
-  await page.getByLabel(t('auth.email.label')).fill(email);
-  await page.getByRole('button', { name: t('auth.email.submit') }).click();
-  await page.getByLabel(t('auth.code.label')).fill('4819');
-  await saveScreenshot('auth-code');
+captureAllVariants('sign-in', async (app) => {
+  const email = createEmailAddress();
+  await app.launchApp({ route: { name: 'SignInEmail' } });
+  await app.saveScreenshot('auth-email');
 
-  await page.getByLabel(t('auth.code.label')).fill(await readSignInCode(email));
-  await page.getByLabel(t('auth.account.handle')).waitFor();
-  await saveScreenshot('auth-account');
+  await app.fillField('auth.email.label', email);
+  await app.pressButtons('auth.email.submit');
+  await app.fillField('auth.code.label', '4819');
+  await app.saveScreenshot('auth-code');
+
+  await app.fillField('auth.code.label', await readSignInCode(email));
+  await app.saveScreenshot('auth-account', 'auth.account.title');
 });
 
-captureDefaultVariant('sign-in errors', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ route: { name: 'SignInEmail' } });
-  await page.getByLabel(t('auth.email.label')).fill(`${createUniqueId('demo')}@test.example`);
-  await page.context().setOffline(true);
-  await page.getByRole('button', { name: t('auth.email.submit') }).click();
-  await page.getByText(t('errors.offline')).waitFor();
-  await saveScreenshot('auth-email-offline');
+captureDefaultVariant('sign-in requests', async (app) => {
+  const email = createEmailAddress();
+  await app.launchApp({ route: { name: 'SignInEmail' } });
+  await app.fillField('auth.email.label', email);
+  await app.captureSubmission('auth-email', 'requestSignInCode', () => app.pressButtons('auth.email.submit'));
 
-  await page.context().setOffline(false);
-  await page.getByRole('button', { name: t('auth.email.submit') }).click();
-  await page.getByLabel(t('auth.code.label')).fill('000000');
-  await page.getByText(t('errors.code-incorrect')).waitFor();
-  await saveScreenshot('auth-code-incorrect');
+  await app.pressButtons('auth.email.submit');
+  await app.fillField('auth.code.label', '000000');
+  await app.saveScreenshot('auth-code-incorrect', 'errors.code-incorrect');
+  await app.captureSubmission('auth-code', 'verifySignInCode', () => app.pressButtons('common.actions.signIn'));
+
+  await app.fillField('auth.code.label', await readSignInCode(email));
+  await app.fillField('auth.account.handle', 'deniz_44');
+  await app.fillField('auth.account.displayName', 'Deniz');
+  await app.captureSubmission('auth-account', 'createAccount', () => app.pressButtons('auth.account.submit'));
 });

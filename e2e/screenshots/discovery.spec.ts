@@ -1,5 +1,7 @@
-import { PORTS } from '../../dev/addresses';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { BERLIN_POSITION } from '../support/app';
+import { holdFirestoreRequests } from '../support/requests';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
 
 const EVENING = new Date('2027-01-09T21:15:00+01:00');
@@ -8,113 +10,127 @@ const SOEST_POSITION = { lat: 51.575, lng: 8.106 };
 const FOREST_POSITION = { lat: 53.42, lng: 12.85 };
 
 /** Matches the number and the first letter of the noun, whose plural form depends on the number. */
-function openList({ page, t }) {
+function openList(page: Page, t: TFunction) {
   const countPattern = new RegExp(`^${t('map.shopCount', { count: 100 }).slice(0, 5).replace('100', '[\\d.,\\s]+')}`);
   return page.getByText(countPattern).click();
 }
 
-captureAllVariants('discovery', async ({ page, t, launchApp, saveScreenshot }) => {
+captureAllVariants('discovery', async ({ page, t, ...app }) => {
+  const decreasePriceButton = page.getByRole('button', { name: t('filters.price.decrease') });
   await page.clock.setSystemTime(EVENING);
-  await launchApp({ position: BERLIN_POSITION });
-  await page.getByRole('button', { name: t('recommendations.title') }).click();
-  await page
-    .getByRole('button', { name: t('recommendations.directions') })
-    .first()
-    .waitFor();
-  await saveScreenshot('recommendations-open');
-  await page.mouse.click(10, 10);
+  await app.launchApp({ position: BERLIN_POSITION });
+  await app.pressButtons('recommendations.title');
+  await app.saveScreenshot('recommendations-open', 'recommendations.directions');
+  await app.closeSheet();
 
-  await openList({ page, t });
-  await page.getByRole('tab', { name: t('list.sort.distance') }).waitFor();
-  await saveScreenshot('list-nearby');
+  await openList(page, t);
+  await app.saveScreenshot('list-nearby', 'list.sort.distance');
 
-  await page.getByRole('button', { name: t('filters.title') }).click();
-  await page.getByRole('checkbox', { name: t('common.meats.lamb') }).click();
-  await page.getByRole('checkbox', { name: t('common.amenities.halal') }).click();
-  await page.getByRole('button', { name: t('filters.price.decrease') }).click({ clickCount: 7, delay: 60 });
-  await saveScreenshot('filters-sheet');
+  await app.pressButtons('filters.title');
+  await app.toggleCheckbox('common.meats.lamb');
+  await app.toggleCheckbox('common.amenities.halal');
+  await decreasePriceButton.click({ clickCount: 7, delay: 60 });
+  await app.saveScreenshot('filters-sheet');
 
-  await page.getByRole('button', { name: t('filters.price.decrease') }).click({ clickCount: 7, delay: 60 });
-  await page.getByRole('button', { name: t('filters.noShops') }).click();
-  await saveScreenshot('list-no-match');
+  await decreasePriceButton.click({ clickCount: 7, delay: 60 });
+  await app.saveScreenshot('filters-no-match', 'filters.noShops');
 
-  await page.getByRole('button', { name: t('list.showMap') }).click();
-  await page.getByRole('button', { name: t('map.search') }).click();
+  await app.pressButtons('filters.noShops');
+  await app.saveScreenshot('list-no-match');
+
+  await app.pressButtons('list.showMap', 'map.search');
   await page.getByRole('searchbox').fill('bosporus');
   await page
     .getByRole('button', { name: /^Bosporus Eck/ })
     .first()
     .waitFor();
-  await saveScreenshot('search-results');
+  await app.saveScreenshot('search-results');
 });
 
-captureDefaultVariant('search states', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp();
-  await page.getByRole('button', { name: t('map.search') }).click();
+captureDefaultVariant('discovery without a location', async ({ page, t, ...app }) => {
+  const townResult = page.getByRole('button', { name: 'Münster Nordrhein-Westfalen' });
+  await page.clock.setSystemTime(EVENING);
+  await app.launchApp();
+  await app.pressButtons('map.search');
   await page.getByRole('searchbox').fill('muenster');
-  await page.getByRole('button', { name: 'Münster Nordrhein-Westfalen' }).waitFor();
-  await saveScreenshot('search-towns');
+  await townResult.waitFor();
+  await app.saveScreenshot('search-towns');
 
-  await page.getByRole('button', { name: 'Münster Nordrhein-Westfalen' }).click();
-  await openList({ page, t });
-  await page.getByRole('tab', { name: t('list.sort.price'), exact: true }).click();
-  await saveScreenshot('list-other-city');
+  await townResult.click();
+  await app.pressButtons('recommendations.title');
+  await app.saveScreenshot('recommendations-no-location', 'recommendations.fromMapCenter');
+  await app.closeSheet();
 
-  await page.getByRole('button', { name: t('list.showMap') }).click();
-  await page.getByRole('button', { name: t('map.search') }).click();
-  await saveScreenshot('search-suggestions');
+  await openList(page, t);
+  await app.selectTab('list.sort.price');
+  await app.saveScreenshot('list-other-city');
+
+  await app.pressButtons('list.showMap', 'map.search');
+  await app.saveScreenshot('search-suggestions');
 
   await page.getByRole('searchbox').fill('uferweg 12 berlin');
   await page.getByText('Uferweg 12, Berlin').first().waitFor();
-  await saveScreenshot('search-address');
+  await app.saveScreenshot('search-address');
 
+  await page.getByRole('searchbox').fill('kreuzbrg');
+  await page.getByText('Kreuzberg').first().waitFor();
+  await app.saveScreenshot('search-typo');
+
+  await page.getByRole('searchbox').fill('Schlaraffenland');
+  await app.saveScreenshot('search-empty', 'search.empty.title');
+});
+
+captureDefaultVariant('discovery from the cache', async ({ page, t, ...app }) => {
+  await page.clock.setSystemTime(EVENING);
+  await app.launchApp({ position: BERLIN_POSITION });
+  await app.pressButtons('recommendations.title');
+  await app.waitForText('recommendations.directions');
   await page.context().setOffline(true);
-  await page.getByRole('searchbox').fill('Entenhausen');
-  await page.getByText(t('search.empty.title')).waitFor();
-  await saveScreenshot('search-empty-offline');
+  await app.saveScreenshot('recommendations-offline', 'common.offline.title');
+  await app.closeSheet();
 
-  await page.getByRole('button', { name: t('common.actions.back') }).click();
-  await openList({ page, t });
-  await saveScreenshot('list-offline');
+  await app.pressButtons('map.search');
+  await page.getByRole('searchbox').fill('kanal');
+  await page.getByText('Uferweg 12, Berlin').first().waitFor();
+  await app.saveScreenshot('search-offline', 'search.offline');
+
+  await app.pressButtons('common.actions.back');
+  await openList(page, t);
+  await app.saveScreenshot('list-offline', 'list.sort.distance');
+
+  await page.getByText('Kanal Grill').first().click();
+  await app.saveScreenshot('shop-offline', 'shop.menu.offline');
 });
 
-captureDefaultVariant('nothing open', async ({ page, t, launchApp, saveScreenshot }) => {
+captureDefaultVariant('no open shop nearby', async ({ page, ...app }) => {
   await page.clock.setSystemTime(EARLY_MORNING);
-  await launchApp({ position: SOEST_POSITION });
-  await page.getByRole('button', { name: t('recommendations.title') }).click();
-  await page.getByText(t('recommendations.closed.title')).waitFor();
-  await saveScreenshot('recommendations-closed');
+  await app.launchApp({ position: SOEST_POSITION });
+  await app.pressButtons('recommendations.title');
+  await app.saveScreenshot('recommendations-closed', 'recommendations.closed.title');
 });
 
-captureDefaultVariant('no shops nearby', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ position: FOREST_POSITION });
-  await page.getByRole('checkbox', { name: t('common.amenities.halal') }).click();
-  await page.getByRole('button', { name: t('recommendations.title') }).click();
-  await page.getByText(t('recommendations.empty.title')).waitFor();
-  await saveScreenshot('recommendations-empty');
+captureDefaultVariant('no shop nearby', async (app) => {
+  await app.launchApp({ position: FOREST_POSITION });
+  await app.toggleCheckbox('common.amenities.halal');
+  await app.pressButtons('recommendations.title');
+  await app.saveScreenshot('recommendations-empty', 'recommendations.empty.title');
 
-  await page.getByRole('button', { name: t('recommendations.empty.showList') }).click();
-  await saveScreenshot('list-no-shops');
+  await app.pressButtons('recommendations.empty.showList');
+  await app.saveScreenshot('list-no-shops');
 });
 
-captureDefaultVariant('discovery without a server', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ position: FOREST_POSITION });
-  await page.getByText(t('map.zoomOut')).waitFor();
-  await page.route(
-    (url) => url.port === String(PORTS.firestore),
-    () => {},
-  );
+captureDefaultVariant('discovery without a response', async ({ page, ...app }) => {
+  await app.launchApp({ position: FOREST_POSITION });
+  await app.waitForText('map.zoomOut');
+  await holdFirestoreRequests(page);
 
-  await page.getByRole('button', { name: t('map.search') }).click();
-  await page.getByRole('searchbox').fill('Entenhausen');
-  await saveScreenshot('search-loading');
+  await app.pressButtons('map.search');
+  await page.getByRole('searchbox').fill('Schlaraffenland');
+  await app.savePendingScreenshot('search-loading');
 
-  await page.getByRole('searchbox').fill('');
+  await page.getByRole('searchbox').clear();
   await page.getByRole('button', { name: 'München' }).click();
-  await page.getByRole('button', { name: t('recommendations.title') }).click();
-  await page.getByRole('button', { name: t('recommendations.empty.showList') }).click();
-  await saveScreenshot('list-loading');
-
-  await page.getByRole('button', { name: t('common.actions.retry') }).waitFor();
-  await saveScreenshot('list-error');
+  await app.pressButtons('recommendations.title', 'recommendations.empty.showList');
+  await app.savePendingScreenshot('list-loading');
+  await app.savePendingScreenshot('list-error', 'common.actions.retry');
 });

@@ -1,132 +1,138 @@
-import { callFunctionAs, createTestShop, createTestUser, createUniqueId } from '../support/backend';
-import { createFriendship, logVisitAs } from '../support/friends';
+import { DEMO_USERS } from '../../dev/seed/demoUsers';
+import { callFunctionAs, createTestUser, createUniqueId } from '../support/backend';
+import { createFriendship } from '../support/friends';
+import { createOutlyingShop } from '../support/outlyingShop';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
+import { logVisitAs } from '../support/visits';
 
-captureAllVariants('feed and friends', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ userId: 'demo-deniz', path: '/feed' });
+captureAllVariants('feed and friends', async ({ page, t, ...app }) => {
+  await app.launchApp({ userId: DEMO_USERS.deniz.id, path: '/feed' });
   await page.getByText('(Demo)').first().waitFor();
-  await saveScreenshot('friends-feed');
+  await app.saveScreenshot('friends-feed');
 
-  await page.getByRole('button', { name: t('friends.ranking.title') }).click();
-  const firstRank = page.getByRole('button', { name: t('friends.ranking.rank', { rank: 1 }) }).first();
-  await firstRank.waitFor();
-  await saveScreenshot('friends-ranking');
+  await app.pressButtons('friends.ranking.title');
+  await page
+    .getByRole('button', { name: t('friends.ranking.rank', { rank: 1 }) })
+    .first()
+    .waitFor();
+  await app.saveScreenshot('friends-ranking');
 
-  await page.getByRole('tab', { name: t('friends.requests.title') }).click();
-  await page.getByText('emre_demo').waitFor();
-  await saveScreenshot('friends-requests');
+  await app.selectTab('friends.requests.title');
+  await app.saveScreenshot('friends-requests', 'friends.requests.accept');
 
   await page.getByRole('searchbox').fill('m');
-  await page.getByText('moderator_demo').waitFor();
-  await saveScreenshot('friends-search');
+  await page.getByText(DEMO_USERS.moderator.handle).waitFor();
+  await app.saveScreenshot('friends-search');
 
-  await page.getByText('mira_demo').click();
-  await page.getByText(t('friends.profile.recentVisits'), { exact: true }).waitFor();
-  await saveScreenshot('friends-profile');
+  await page.getByText(DEMO_USERS.mira.handle).click();
+  await app.saveScreenshot('friends-profile', 'friends.profile.recentVisits');
 });
 
-captureDefaultVariant('friends at a shop', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ userId: 'demo-deniz', path: '/shops/demo-kanal-grill' });
-  const friendVisits = page.getByRole('button', { name: /schon hier/ });
-  await friendVisits.waitFor();
-  await saveScreenshot('friends-shop');
+captureDefaultVariant('friends at a shop', async ({ page, t, ...app }) => {
+  await app.launchApp({ userId: DEMO_USERS.deniz.id, path: '/shops/demo-kanal-grill' });
+  const friendVisitsButton = page.getByRole('button', { name: /schon hier/ });
+  await friendVisitsButton.waitFor();
+  await app.saveScreenshot('friends-shop');
 
-  await friendVisits.click();
-  await saveScreenshot('friends-shop-sheet');
+  await friendVisitsButton.click();
+  await app.saveScreenshot('friends-shop-sheet');
 
   await page.getByRole('dialog').getByRole('button', { name: '(Demo)' }).first().click();
   await page.getByRole('button', { name: t('achievements.titles.first-visit') }).scrollIntoViewIfNeeded();
-  await saveScreenshot('friends-profile-achievements');
+  await app.saveScreenshot('friends-profile-achievements');
 
-  await page.getByRole('button', { name: t('common.actions.more') }).click();
-  await saveScreenshot('friends-profile-menu');
+  await app.pressButtons('common.actions.more');
+  await app.saveScreenshot('friends-profile-menu');
 
-  await page.getByRole('button', { name: t('friends.block.action') }).click();
-  await saveScreenshot('friends-block-confirmation');
+  await app.pressButtons('friends.block.action');
+  await app.saveScreenshot('friends-block-confirmation');
 });
 
-captureDefaultVariant('first friend', async ({ page, t, launchApp, saveScreenshot }) => {
+captureDefaultVariant('first friend', async ({ page, ...app }) => {
   const user = await createTestUser();
   const friend = await createTestUser({ displayName: 'Test User With A Very Long Display Name' });
-  const shop = await createTestShop({ name: 'Anadolu Grillhaus am Hauptbahnhof' });
-  await launchApp({ userId: user.id, path: '/feed' });
-  await saveScreenshot('friends-feed-no-friends');
-
-  await page.getByRole('button', { name: t('friends.add') }).click();
-  await page.getByText(t('friends.requests.emptyTitle')).waitFor();
-  await saveScreenshot('friends-requests-empty');
+  await app.launchApp({ userId: user.id, route: { name: 'Friends' } });
+  await app.saveScreenshot('friends-ranking-empty', 'friends.ranking.emptyTitle');
 
   await page.getByRole('searchbox').fill('unbekannt');
-  await page.getByText(t('friends.search.emptyTitle')).waitFor();
-  await saveScreenshot('friends-search-empty');
+  await app.saveScreenshot('friends-search-empty', 'friends.search.emptyTitle');
 
   await page.getByRole('searchbox').clear();
-  await page.getByRole('tab', { name: t('friends.ranking.title') }).click();
-  await page.getByText(t('friends.ranking.emptyTitle')).waitFor();
-  await saveScreenshot('friends-ranking-empty');
+  await app.selectTab('friends.requests.title');
+  await app.saveScreenshot('friends-requests-empty', 'friends.requests.emptyTitle');
 
-  await createFriendship(user, friend);
-  await page.getByText(friend.handle).waitFor();
-  await saveScreenshot('friends-ranking-no-visits');
+  await callFunctionAs(friend.id, 'sendFriendRequest', { handle: user.handle });
+  const acceptRequest = () => app.pressButtons('friends.requests.accept');
+  await app.captureSubmission('friends-requests', 'acceptFriendRequest', acceptRequest);
 
-  await page.getByText(friend.handle).click();
-  await page.getByText(t('friends.profile.noVisits')).waitFor();
-  await saveScreenshot('friends-profile-sparse');
+  await acceptRequest();
+  await app.waitForText('friends.requests.emptyTitle');
+  await app.selectTab('friends.ranking.title');
+  const friendRow = page.getByRole('button', { name: friend.displayName });
+  await friendRow.waitFor();
+  await app.saveScreenshot('friends-ranking-no-visits');
+
+  await friendRow.click();
+  await app.saveScreenshot('friends-profile-sparse', 'friends.profile.noVisits');
 
   await callFunctionAs(friend.id, 'removeFriend', { userId: user.id });
-  await page.getByText(t('friends.profile.privateTitle')).waitFor();
-  await saveScreenshot('friends-profile-private');
+  await app.saveScreenshot('friends-profile-private', 'friends.profile.privateTitle');
+});
 
-  await page.getByRole('button', { name: t('friends.profile.showFriends') }).click();
-  await page.getByRole('button', { name: t('common.actions.back') }).click();
+captureDefaultVariant('first visits in the feed', async ({ page, t, ...app }) => {
+  const user = await createTestUser();
+  const friend = await createTestUser({ displayName: 'Test User With A Very Long Display Name' });
+  const shop = await createOutlyingShop({ name: 'Anadolu Grillhaus am Hauptbahnhof' });
+  await app.launchApp({ userId: user.id, path: '/feed' });
+  await app.saveScreenshot('friends-feed-no-friends');
+
   await createFriendship(user, friend);
-  await page.getByText(t('feed.noVisits.title')).waitFor();
-  await saveScreenshot('friends-feed-no-visits');
+  await app.saveScreenshot('friends-feed-no-visits', 'feed.noVisits.title');
 
-  await logVisitAs(friend.id, shop.id, 'Gute Kräutersoße, kurze Schlange.');
+  await logVisitAs(friend.id, shop.id, { comment: 'Gute Kräutersoße, kurze Schlange.' });
   await page.getByText('Gute Kräutersoße').waitFor();
   await logVisitAs(friend.id, shop.id);
   await page.getByText(t('feed.newVisits', { count: 1 })).waitFor();
-  await saveScreenshot('friends-feed-new-visit');
-
-  await page.getByText(t('feed.newVisits', { count: 1 })).click();
-  await page.context().setOffline(true);
-  await saveScreenshot('friends-feed-offline');
+  await app.saveScreenshot('friends-feed-new-visit');
 });
 
-captureAllVariants('blocked users', async ({ page, t, launchApp, saveScreenshot }) => {
+captureAllVariants('longest handles', async ({ page, ...app }) => {
+  const user = await createTestUser();
+  const handlePrefix = createUniqueId('mu');
+  const [requester, addressee] = await Promise.all(
+    ['_hunger_1', '_hunger_2', '_hunger_3'].map((suffix) => createTestUser({ handle: handlePrefix + suffix })),
+  );
+  await callFunctionAs(requester.id, 'sendFriendRequest', { handle: user.handle });
+  await callFunctionAs(user.id, 'sendFriendRequest', { handle: addressee.handle });
+  await app.launchApp({ userId: user.id, route: { name: 'Friends', params: { section: 'requests' } } });
+  await app.saveScreenshot('friends-requests-long-handles', 'friends.requests.accept');
+
+  await page.getByRole('searchbox').fill(handlePrefix);
+  await page.getByText('_hunger_3').waitFor();
+  await app.saveScreenshot('friends-search-long-handles');
+});
+
+/** Returns a user who has blocked the sender of a friend request. */
+async function createBlockingUser() {
   const user = await createTestUser();
   const requester = await createTestUser({ handle: createUniqueId('long_handle') });
-  const reviewer = await createTestUser();
-  const shop = await createTestShop();
   await callFunctionAs(requester.id, 'sendFriendRequest', { handle: user.handle });
   await callFunctionAs(user.id, 'blockUser', { userId: requester.id });
+  return user;
+}
+
+captureAllVariants('blocked users', async (app) => {
+  const [user, reviewer, shop] = await Promise.all([createBlockingUser(), createTestUser(), createOutlyingShop()]);
   await callFunctionAs(user.id, 'blockReviewAuthor', { reviewId: await logVisitAs(reviewer.id, shop.id) });
-  await launchApp({ userId: user.id, route: { name: 'BlockedUsers' } });
-  await page.getByText(requester.handle).waitFor();
-  await saveScreenshot('friends-blocked');
-
-  const unblockButtons = page.getByRole('button', { name: t('friends.blocked.unblock') });
-  await unblockButtons.last().click();
-  await page.getByText(requester.handle).waitFor({ state: 'hidden' });
-  await unblockButtons.click();
-  await page.getByText(t('friends.blocked.emptyTitle')).waitFor();
-  await saveScreenshot('friends-blocked-empty');
+  await app.launchApp({ userId: user.id, route: { name: 'BlockedUsers' } });
+  await app.saveScreenshot('friends-blocked', 'friends.blocked.unblock');
 });
 
-captureDefaultVariant('feed without a response', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ userId: 'demo-deniz', path: '/prices' });
-  await page.route('**/Listen/**', () => {});
-  await page.getByRole('tab', { name: t('common.tabs.feed') }).click();
-  await saveScreenshot('friends-feed-loading');
+captureDefaultVariant('unblocking a user', async (app) => {
+  const unblockUser = () => app.pressButtons('friends.blocked.unblock');
+  await app.launchApp({ userId: (await createBlockingUser()).id, route: { name: 'BlockedUsers' } });
+  await app.captureSubmission('friends-blocked', 'unblockUser', unblockUser);
 
-  await page.unrouteAll();
-  await page.context().setOffline(true);
-  await page.getByRole('button', { name: t('friends.ranking.title') }).click();
-  await saveScreenshot('friends-ranking-error');
-});
-
-captureDefaultVariant('guest feed', async ({ launchApp, saveScreenshot }) => {
-  await launchApp({ path: '/feed' });
-  await saveScreenshot('friends-feed-guest');
+  await unblockUser();
+  await app.saveScreenshot('friends-blocked-empty', 'friends.blocked.emptyTitle');
 });

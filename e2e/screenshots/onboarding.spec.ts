@@ -1,10 +1,10 @@
 import { captureAllVariants } from '../support/screenshots';
 
-captureAllVariants('onboarding', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ isFreshInstall: true });
-  await saveScreenshot('onboarding-language');
-  await page.getByRole('button', { name: t('common.actions.continue') }).click();
-  await saveScreenshot('onboarding-location');
-  await page.getByRole('button', { name: t('common.actions.continue') }).click();
-  await saveScreenshot('onboarding-permission');
+captureAllVariants('onboarding', async (app) => {
+  await app.launchApp({ isFreshInstall: true });
+  await app.saveScreenshot('onboarding-language');
+  await app.pressButtons('common.actions.continue');
+  await app.saveScreenshot('onboarding-location');
+  await app.pressButtons('common.actions.continue');
+  await app.saveScreenshot('onboarding-permission');
 });

@@ -1,61 +1,48 @@
-// The loading and error states of the screens whose own file captures neither.
 import { DEMO_USERS } from '../../dev/seed/demoUsers';
-import { getFunctionsUrl, LOOPBACK_HOST } from '../../dev/addresses';
 import { moveAppToBackground } from '../support/app';
+import { expireHeldRequests, holdFirestoreRequests, holdFunctionCalls } from '../support/requests';
+import { SCREEN_ROUTES, type ScreenName } from '../support/screenRoutes';
 import { captureDefaultVariant } from '../support/screenshots';
 
-const { deniz, mira, moderator, owner } = DEMO_USERS;
-const SHOP_PARAMS = { shopId: 'demo-kanal-grill' };
-const OWNER_ROUTES = [
-  'OwnerDashboard',
-  'OwnerMenu',
-  'OwnerHours',
-  'OwnerFacts',
-  'OwnerOffers',
-  'OwnerNews',
-  'OwnerReviews',
+const { deniz, moderator, owner } = DEMO_USERS;
+
+const SCREEN_GROUPS: { title: string; userId: string; screenNames: ScreenName[] }[] = [
+  { title: 'tabs', userId: deniz.id, screenNames: ['prices', 'friends-feed', 'watchlist', 'profile'] },
+  { title: 'shop screens', userId: deniz.id, screenNames: ['shop', 'claim', 'reportIssue', 'reportMenuItem'] },
+  { title: 'visit forms', userId: deniz.id, screenNames: ['visit-form', 'visit-edit'] },
+  { title: 'profile screens', userId: deniz.id, screenNames: ['profile-history', 'achievements', 'contributions'] },
+  {
+    title: 'friend screens',
+    userId: deniz.id,
+    screenNames: ['friends-ranking', 'friends-requests', 'friends-profile', 'friends-blocked'],
+  },
+  {
+    title: 'owner listing',
+    userId: owner.id,
+    screenNames: ['owner-dashboard', 'owner-menu', 'owner-hours', 'owner-facts'],
+  },
+  { title: 'owner posts', userId: owner.id, screenNames: ['owner-offers', 'owner-news', 'owner-reviews'] },
+  { title: 'admin screens', userId: moderator.id, screenNames: ['admin-queue', 'admin-moderate-shop', 'admin-log'] },
 ];
 
-const SCREENS = [
-  ...OWNER_ROUTES.map((name) => ({ user: owner, name, params: SHOP_PARAMS })),
-  { user: deniz, name: 'ShopDetail', params: { shopId: 'uncached-shop' } },
-  { user: deniz, name: 'ClaimShop', params: SHOP_PARAMS },
-  { user: deniz, name: 'ReportIssue', params: { target: { kind: 'shop', ...SHOP_PARAMS } } },
-  { user: deniz, name: 'Contributions' },
-  { user: deniz, name: 'Achievements' },
-  { user: deniz, name: 'VisitHistory' },
-  { user: deniz, name: 'Friends' },
-  { user: deniz, name: 'FriendProfile', params: { userId: mira.id } },
-  { user: deniz, name: 'BlockedUsers' },
-  { user: deniz, name: 'Tabs', params: { screen: 'Prices' } },
-  { user: deniz, name: 'Tabs', params: { screen: 'Feed' } },
-  { user: moderator, name: 'AdminQueue' },
-  { user: moderator, name: 'ModerateShop', params: SHOP_PARAMS },
-  { user: moderator, name: 'ModerationLog' },
-];
-
-for (const { user, ...route } of SCREENS) {
-  const screenName = route.params?.screen ?? route.name;
-
-  captureDefaultVariant(`${screenName} without a response`, async ({ page, t, launchApp, saveScreenshot }) => {
-    // Signing in needs the server, so the screen opens in a second launch.
-    await launchApp({ userId: user.id, route: { name: 'Settings' } });
+for (const { title, userId, screenNames } of SCREEN_GROUPS) {
+  captureDefaultVariant(`${title} without a response`, async ({ page, ...app }) => {
+    // Signing in needs the server, so each screen opens in a further launch.
+    await app.launchApp({ userId, route: SCREEN_ROUTES.settings });
     await moveAppToBackground(page);
-    await page.route('**/google.firestore.v1.Firestore/**', () => {});
-    await page.route(`${getFunctionsUrl(LOOPBACK_HOST)}/**`, () => {});
-    const launchOptions = JSON.stringify({ navigationState: { routes: [route] } });
-    await page.evaluate((json) => localStorage.setItem('preview.launchOptions', json), launchOptions);
+    await holdFirestoreRequests(page);
+    await holdFunctionCalls(page);
     await page.clock.install();
-    await page.goto('/');
+    await page.evaluate(() => localStorage.removeItem('watchlist'));
 
-    await page.getByRole('progressbar').first().waitFor();
-    await saveScreenshot(`state-${screenName}-loading`);
+    for (const screenName of screenNames) {
+      const launchOptions = JSON.stringify({ navigationState: { routes: [SCREEN_ROUTES[screenName]] } });
+      await page.evaluate((json) => localStorage.setItem('preview.launchOptions', json), launchOptions);
+      await page.goto('/');
+      await app.savePendingScreenshot(`${screenName}-loading`);
 
-    await page.clock.fastForward('00:16');
-    await page
-      .getByRole('button', { name: t('common.actions.retry') })
-      .first()
-      .waitFor();
-    await saveScreenshot(`state-${screenName}-error`);
+      await expireHeldRequests(page);
+      await app.savePendingScreenshot(`${screenName}-error`, 'common.actions.retry');
+    }
   });
 }

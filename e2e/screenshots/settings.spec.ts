@@ -1,32 +1,32 @@
 import { createTestUser } from '../support/backend';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
 
-captureAllVariants('settings', async ({ page, t, language, launchApp, saveScreenshot }) => {
-  const user = await createTestUser({ language });
-  await page.addInitScript(() =>
-    addEventListener('load', () => localStorage.setItem('preview.pushPermission', 'blocked')),
-  );
-  await launchApp({ userId: user.id, route: { name: 'Settings' } });
-  await page.getByText(t('settings.notifications.denied')).waitFor();
-  await saveScreenshot('settings-top');
+captureAllVariants('settings', async ({ page, t, language, ...app }) => {
+  await app.launchApp({ userId: (await createTestUser({ language })).id, route: { name: 'Settings' } });
+  await app.saveScreenshot('settings-top', 'settings.notifications.undetermined');
+
+  await page.evaluate(() => localStorage.setItem('preview.pushPermission', 'blocked'));
+  await app.pressButtons('settings.notifications.allow');
+  await app.saveScreenshot('settings-notifications-denied', 'settings.notifications.denied');
 
   await page.getByRole('button', { name: t('legal.titles.credits') }).scrollIntoViewIfNeeded();
-  await saveScreenshot('settings-bottom');
+  await app.saveScreenshot('settings-bottom');
 
-  await page.getByRole('button', { name: t('legal.titles.privacy') }).click();
-  await saveScreenshot('settings-privacy');
-});
-
-captureDefaultVariant('settings of a guest', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ route: { name: 'Settings' } });
-  await saveScreenshot('settings-guest');
-
-  for (const name of ['imprint', 'communityRules', 'credits']) {
-    await page.getByRole('button', { name: t(`legal.titles.${name}`) }).click();
-    await saveScreenshot(`settings-${name}`);
-    await page.getByRole('button', { name: t('common.actions.back') }).click();
+  for (const pageName of ['imprint', 'privacy', 'communityRules', 'credits']) {
+    await app.pressButtons(`legal.titles.${pageName}`);
+    await app.saveScreenshot(`settings-${pageName}`);
+    await app.closeScreen();
   }
 
-  await page.getByRole('button', { name: t('common.actions.back') }).click();
-  await saveScreenshot('profile-guest');
+  await app.pressButtons('settings.deleteAccount');
+  await app.saveScreenshot('account-delete', 'settings.deletion.title');
+});
+
+captureDefaultVariant('offline settings', async ({ page, ...app }) => {
+  await app.launchApp({ userId: (await createTestUser()).id, path: '/profile' });
+  await app.waitForText('profile.empty.title');
+  await app.pressButtons('settings.title');
+  await page.context().setOffline(true);
+  await page.getByRole('switch').first().click();
+  await app.saveScreenshot('settings-offline', 'errors.offline');
 });

@@ -1,9 +1,10 @@
-import { addDays, getBerlinDate } from '@drehpunkt/domain';
+import { addDays, getBerlinDate, getWeekday } from '@drehpunkt/domain';
 import { createHoursFixture } from '@drehpunkt/domain/test/fixtures';
 import type { Locator } from '@playwright/test';
-import { callFunctionAs, createTestShop, createTestUser, createUniqueId, db } from '../support/backend';
+import { callFunctionAs, createTestShop, createTestUser, db } from '../support/backend';
 import { createTestCity } from '../support/priceFixtures';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
+import { logVisitAs } from '../support/visits';
 
 const TOP_BAR_CLEARANCE = '120px';
 
@@ -15,10 +16,11 @@ function scrollBelowTopBar(locator: Locator) {
 }
 
 /** A claimed shop with split hours, closure days, an offer, news and an answered review. */
-async function createOwnedShop() {
+async function createShopWithOwnerContent() {
   const [owner, author] = await Promise.all([createTestUser(), createTestUser()]);
   const today = getBerlinDate(new Date());
-  const intervals = [1, 2, 3, 4, 5, 6].flatMap((weekday) => [
+  const openWeekdays = [0, 1, 2, 3, 4, 6].map((dayOffset) => getWeekday(addDays(today, dayOffset)));
+  const intervals = openWeekdays.flatMap((weekday) => [
     { weekday, opens: '11:00', closes: '15:00' },
     { weekday, opens: '17:00', closes: '02:00' },
   ]);
@@ -40,150 +42,112 @@ async function createOwnedShop() {
   const createdAtMs = Date.now();
   const post = { id: 'post', shopId, authorId: owner.id, status: 'active', createdAtMs };
   const offer = { title: 'Döner + Ayran für 8 €', body: 'Täglich bis 15 Uhr, auch zum Mitnehmen.' };
-  const visit = {
-    id: createUniqueId('visit'),
-    shopId,
-    menuItemId: 'doner-veal',
-    stars: 4,
-    priceCents: 750,
-    photoIds: [],
-  };
-  const reply = { visitId: visit.id, shopId, ownerId: owner.id, hidden: false, createdAtMs };
+  const visitId = await logVisitAs(author.id, shopId, { priceCents: 750, comment: 'Knuspriges Brot, viel Salat.' });
+  const reply = { visitId, shopId, ownerId: owner.id, hidden: false, createdAtMs };
   await Promise.all([
     db.doc(`shops/${shopId}/offers/post`).set({ ...post, ...offer, validFrom: today, validTo: addDays(today, 2) }),
     db.doc(`shops/${shopId}/news/post`).set({ ...post, body: 'Ab sofort backen wir unser Brot jeden Morgen selbst.' }),
-    db.doc(`ownerReplies/${visit.id}`).set({ ...reply, text: 'Danke dir, bis zum nächsten Mal!' }),
-    callFunctionAs(author.id, 'logVisit', {
-      ...visit,
-      comment: 'Knuspriges Brot, viel Salat.',
-      visitedAtMs: createdAtMs,
-    }),
+    db.doc(`ownerReplies/${visitId}`).set({ ...reply, text: 'Danke dir, bis zum nächsten Mal!' }),
   ]);
   return { path: `/shops/${shopId}`, ownerId: owner.id };
 }
 
-captureAllVariants('shop detail', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ path: '/shops/demo-kanal-grill' });
-  await page.getByRole('button', { name: t('facts.price.change') }).waitFor();
-  await page.getByText(/^1 \/ (?!1$)/).waitFor();
-  await saveScreenshot('shop-menu');
+captureAllVariants('shop detail', async ({ page, ...app }) => {
+  await app.launchApp({ path: '/shops/demo-kanal-grill' });
+  await app.saveScreenshot('shop-menu', 'shop.segments.menu');
 
-  await page.getByRole('tab', { name: t('shop.segments.reviews') }).click();
+  await app.selectTab('shop.segments.reviews');
   await scrollBelowTopBar(page.getByRole('tablist').last());
-  await saveScreenshot('shop-reviews');
+  await app.saveScreenshot('shop-reviews');
 
-  await page.getByRole('tab', { name: t('shop.segments.info') }).click();
-  await saveScreenshot('shop-info');
+  await app.selectTab('shop.segments.info');
+  await app.saveScreenshot('shop-info');
 
-  await page.getByRole('tab', { name: t('shop.segments.menu') }).click();
-  await saveScreenshot('shop-prices');
+  await app.selectTab('shop.segments.menu');
+  await app.saveScreenshot('shop-prices');
 
-  await page.getByRole('button', { name: t('order.title') }).click();
-  await saveScreenshot('order-form');
+  await app.pressButtons('order.title');
+  await app.saveScreenshot('order-form', 'order.show');
 
-  await page.getByRole('button', { name: t('order.show') }).click();
-  await saveScreenshot('order-card');
+  await app.pressButtons('order.show');
+  await app.saveScreenshot('order-card', 'order.edit');
 });
 
-captureAllVariants('sparse shop', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ path: '/shops/demo-sparse', userId: (await createTestUser()).id });
-  await page.getByText(t('facts.questions.halal')).waitFor();
-  await saveScreenshot('shop-sparse');
+captureAllVariants('sparse shop', async ({ page, ...app }) => {
+  await app.launchApp({ path: '/shops/demo-sparse', userId: (await createTestUser()).id });
+  await app.saveScreenshot('shop-sparse', 'facts.questions.halal');
 
   await scrollBelowTopBar(page.getByRole('tablist').last());
-  await saveScreenshot('shop-fact-question');
+  await app.saveScreenshot('shop-fact-question');
 
-  await page.getByRole('button', { name: t('facts.price.add') }).click();
-  await saveScreenshot('shop-add-price');
+  await app.pressButtons('facts.price.add');
+  await app.saveScreenshot('shop-add-price');
 });
 
-captureDefaultVariant('owned shop', async ({ page, t, launchApp, saveScreenshot }) => {
-  const { path, ownerId } = await createOwnedShop();
-  await launchApp({ path, userId: ownerId });
-  await page.getByRole('button', { name: t('shop.offer.details') }).waitFor();
-  await page.getByText(t('shop.notice.owner')).waitFor();
-  await saveScreenshot('shop-owner');
+captureDefaultVariant('owned shop', async ({ page, t, ...app }) => {
+  const { path, ownerId } = await createShopWithOwnerContent();
+  await app.launchApp({ path, userId: ownerId });
+  await app.saveScreenshot('shop-owner', 'shop.notice.owner');
 
   await page.getByRole('button', { name: '11:00–15:00' }).click();
-  await saveScreenshot('shop-week');
+  await app.saveScreenshot('shop-week');
 
-  await page.getByRole('tab', { name: t('shop.segments.reviews') }).click();
+  await app.selectTab('shop.segments.reviews');
   await scrollBelowTopBar(page.getByText(t('shop.reviews.ownerReply')));
-  await saveScreenshot('shop-reply');
+  await app.saveScreenshot('shop-reply');
 
-  await page.getByRole('tab', { name: t('shop.segments.info') }).click();
+  await app.selectTab('shop.segments.info');
   await scrollBelowTopBar(page.getByRole('tablist').last());
-  await saveScreenshot('shop-news');
+  await app.saveScreenshot('shop-news');
 
-  await page.getByRole('button', { name: t('shop.offer.details') }).click();
-  await saveScreenshot('shop-offer');
+  await app.pressButtons('shop.offer.details');
+  await app.saveScreenshot('shop-offer');
 });
 
-captureDefaultVariant('shop contributions', async ({ page, t, launchApp, saveScreenshot }) => {
-  const shop = await createTestShop({
-    ...createTestCity('Teststadt'),
-    halal: true,
-    wifi: false,
-    cardPayment: true,
-    seating: true,
-  });
-  await callFunctionAs((await createTestUser()).id, 'reportPrice', {
-    shopId: shop.id,
-    menuItemId: 'doner-veal',
-    priceCents: 700,
-  });
-  await launchApp({ path: `/shops/${shop.id}`, userId: (await createTestUser()).id });
-  await page.getByRole('checkbox', { name: t('common.sauces.garlic') }).click();
+captureDefaultVariant('shop contributions', async ({ page, ...app }) => {
+  const amenities = { halal: true, wifi: false, cardPayment: true, seating: true };
+  const { id: shopId } = await createTestShop({ ...createTestCity('Teststadt'), ...amenities });
+  const [user, reporter] = await Promise.all([createTestUser(), createTestUser()]);
+  await callFunctionAs(reporter.id, 'reportPrice', { shopId, menuItemId: 'doner-veal', priceCents: 700 });
+  await app.launchApp({ path: `/shops/${shopId}`, userId: user.id });
+  await app.toggleCheckbox('common.sauces.garlic');
   await scrollBelowTopBar(page.getByRole('tablist').last());
-  await saveScreenshot('shop-sauce-question');
+  await app.saveScreenshot('shop-sauce-question');
+  await app.captureSubmission('shop-fact', 'submitFactVote', () => app.pressButtons('facts.send'));
 
-  await page.getByRole('button', { name: t('facts.send') }).click();
-  await page.getByText(t('facts.thanks.title')).waitFor();
-  await saveScreenshot('shop-fact-thanks');
+  await app.pressButtons('facts.send');
+  await app.saveScreenshot('shop-fact-thanks', 'facts.thanks.title');
 
-  await page.getByRole('button', { name: t('facts.price.change') }).click();
-  await page.getByRole('textbox').fill('25');
-  await page.getByRole('button', { name: t('facts.price.submit') }).click();
-  await saveScreenshot('shop-price-outlier');
+  await app.pressButtons('facts.price.change');
+  await app.fillField('facts.price.label', '25');
+  await app.pressButtons('facts.price.submit');
+  await app.saveScreenshot('shop-price-outlier', 'facts.price.reportWrong');
+
+  await app.fillField('facts.price.label', '7,50');
+  await app.captureSubmission('shop-price', 'reportPrice', () => app.pressButtons('facts.price.submit'));
 });
 
-captureDefaultVariant('empty shop segments', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ path: '/shops/demo-sparse' });
-  await page.getByRole('tab', { name: t('shop.segments.reviews') }).click();
-  await page.getByText(t('shop.reviews.emptyMessage')).waitFor();
-  await saveScreenshot('shop-no-reviews');
+captureDefaultVariant('empty shop segments', async ({ page, t, ...app }) => {
+  await app.launchApp({ path: '/shops/demo-sparse' });
+  await app.selectTab('shop.segments.reviews');
+  await app.saveScreenshot('shop-no-reviews', 'shop.reviews.emptyMessage');
 
-  await page.getByRole('tab', { name: t('shop.segments.info') }).click();
+  await app.selectTab('shop.segments.info');
   await scrollBelowTopBar(page.getByText(t('shop.report.shop')));
-  await saveScreenshot('shop-sparse-info');
+  await app.saveScreenshot('shop-sparse-info');
 });
 
-captureDefaultVariant('offline shop', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ position: (await db.doc('shops/demo-kanal-grill').get()).data() });
-  await page.getByRole('button', { name: /^[\d.]+ Läden$/ }).click();
-  await page.getByText('Kanal Grill').first().waitFor();
-  await page.context().setOffline(true);
-  await page.getByText('Kanal Grill').first().click();
-  await page.getByText(t('shop.menu.offline')).waitFor();
-  await saveScreenshot('shop-offline');
-});
+captureDefaultVariant('unlisted shops', async (app) => {
+  const { id: userId } = await createTestUser({ role: 'moderator' });
+  const pendingShop = await createTestShop({ status: 'pending', createdBy: userId });
+  const hiddenShop = await createTestShop({ status: 'hidden' });
+  const shopIds = ['no-such-shop', hiddenShop.id, pendingShop.id];
+  await app.launchApp({ userId, route: shopIds.map((shopId) => ({ name: 'ShopDetail', params: { shopId } })) });
+  await app.saveScreenshot('shop-pending', 'shop.notice.pending');
 
-captureDefaultVariant('pending shop', async ({ page, t, launchApp, saveScreenshot }) => {
-  const user = await createTestUser();
-  const shop = await createTestShop({ status: 'pending', createdBy: user.id });
-  await launchApp({ path: `/shops/${shop.id}`, userId: user.id });
-  await page.getByText(t('shop.notice.pending')).waitFor();
-  await saveScreenshot('shop-pending');
-});
+  await app.closeScreen();
+  await app.saveScreenshot('shop-hidden', 'shop.notice.hidden');
 
-captureDefaultVariant('missing shop', async ({ page, t, launchApp, saveScreenshot }) => {
-  let releaseRequests;
-  const release = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route(/google\.firestore/, (route) => release.then(() => route.continue()));
-  await launchApp({ path: '/shops/no-such-shop' });
-  await saveScreenshot('shop-loading');
-
-  releaseRequests();
-  await page.getByText(t('shop.missing.title')).waitFor();
-  await saveScreenshot('shop-missing');
+  await app.closeScreen();
+  await app.saveScreenshot('shop-missing', 'shop.missing.title');
 });

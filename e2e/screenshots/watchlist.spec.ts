@@ -1,43 +1,34 @@
 import { BERLIN_POSITION } from '../support/app';
-import { createTestShop } from '../support/backend';
+import { createTestShop, createTestUser } from '../support/backend';
 import { startSwipe } from '../support/gestures';
 import { captureAllVariants, captureDefaultVariant } from '../support/screenshots';
 import { createWatcher } from '../support/watchlist';
 
 const DEMO_SHOP_IDS = ['demo-kanal-grill', 'demo-oez-antep', 'demo-gemuese-kebap'];
 
-captureAllVariants('watchlist', async ({ page, t, language, launchApp, saveScreenshot }) => {
+captureAllVariants('watchlist', async ({ page, language, ...app }) => {
   const user = await createWatcher(DEMO_SHOP_IDS);
-  await launchApp({ userId: user.id, path: '/watchlist', position: BERLIN_POSITION });
-  await page.getByText('Döner + Ayran').waitFor();
-  await saveScreenshot('watchlist-main');
+  await app.launchApp({ userId: user.id, path: '/watchlist', position: BERLIN_POSITION });
+  await app.saveScreenshot('watchlist-main', 'watchlist.swipeHint');
 
   const endSwipe = await startSwipe(page.getByRole('button', { name: 'Antep' }), language === 'ar' ? 150 : -150);
-  await saveScreenshot('watchlist-swipe');
+  await app.saveScreenshot('watchlist-swipe');
 
   await endSwipe();
-  await page.getByRole('button', { name: t('watchlist.undo') }).waitFor();
-  await saveScreenshot('watchlist-undo');
+  await app.saveScreenshot('watchlist-undo', 'watchlist.undo');
 });
 
-captureDefaultVariant('watchlist with an unlisted shop', async ({ page, t, launchApp, saveScreenshot }) => {
+captureDefaultVariant('watchlist with an unlisted shop', async ({ page, ...app }) => {
   const hiddenShop = await createTestShop({ status: 'hidden' });
   const user = await createWatcher([...DEMO_SHOP_IDS, hiddenShop.id]);
-  await launchApp({ userId: user.id, path: '/watchlist' });
-  await page.getByText(t('watchlist.unlisted.message')).waitFor();
-  await saveScreenshot('watchlist-unlisted');
+  await app.launchApp({ userId: user.id, path: '/watchlist' });
+  await app.saveScreenshot('watchlist-unlisted', 'watchlist.unlisted.message');
 
   await page.context().setOffline(true);
-  await saveScreenshot('watchlist-offline');
+  await app.saveScreenshot('watchlist-offline', 'common.offline.title');
 });
 
-captureDefaultVariant('empty watchlist', async ({ page, t, launchApp, saveScreenshot }) => {
-  await launchApp({ userId: (await createWatcher([])).id, path: '/watchlist' });
-  await page.getByText(t('watchlist.empty.title')).waitFor();
-  await saveScreenshot('watchlist-empty');
-});
-
-captureDefaultVariant('guest watchlist', async ({ launchApp, saveScreenshot }) => {
-  await launchApp({ path: '/watchlist' });
-  await saveScreenshot('watchlist-guest');
+captureDefaultVariant('empty watchlist', async (app) => {
+  await app.launchApp({ userId: (await createTestUser()).id, path: '/watchlist' });
+  await app.saveScreenshot('watchlist-empty', 'watchlist.empty.title');
 });
