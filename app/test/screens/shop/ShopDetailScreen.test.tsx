@@ -1,6 +1,6 @@
 import { createDailyHoursFixture, createShopSummaryFixture, createUserFixture } from '@drehpunkt/domain/test/fixtures';
 import { screen } from '@testing-library/react-native';
-import { getCachedShop } from '../../../src/catalog/cachedShops';
+import { getCachedShop, updateCachedShop } from '../../../src/catalog/cachedShops';
 import { ReportIssueScreen } from '../../../src/screens/contributions/ReportIssueScreen';
 import { COMMUNITY_PRICE, createMenuDocuments, renderShopDetail } from './renderShopDetail';
 
