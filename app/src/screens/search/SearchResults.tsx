@@ -5,6 +5,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { QueryState } from '../../api/queryState';
+import type { CatalogQuery } from '../../catalog/useCatalog';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { ScreenList } from '../../components/layout/ScreenList';
@@ -19,8 +20,8 @@ const SKELETON_TITLE_WIDTHS = ['45%', '65%', '35%', '55%', '50%'] as const;
 
 interface SearchStateProps {
   query: QueryState<SearchResult[]>;
-  /** While tiles are arriving, an empty result is not final. */
-  isCatalogLoading: boolean;
+  /** While tiles are arriving or have failed to, an empty result is not final. */
+  catalog: CatalogQuery;
 }
 
 export function SearchResults({
@@ -47,16 +48,16 @@ export function SearchResults({
 }
 
 /** Compact and at the top, since the keyboard covers the lower half of the screen. */
-function EmptyResults({ query, isCatalogLoading }: SearchStateProps): ReactNode {
+function EmptyResults({ query, catalog }: SearchStateProps): ReactNode {
   const { t } = useTranslation();
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} isCompact />;
-  if (!query.data || isCatalogLoading) return <ResultsSkeleton />;
+  if (!query.data || catalog.isLoading) return <ResultsSkeleton />;
   return (
     <EmptyState
       artwork="plate"
       icon={SearchX}
       title={t('search.empty.title')}
-      message={t('search.empty.message')}
+      message={catalog.error ? t('search.empty.incomplete') : t('search.empty.message')}
       isCompact
     />
   );

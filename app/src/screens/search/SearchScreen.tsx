@@ -49,7 +49,7 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>): ReactN
       {text.trim() === '' ? (
         <SearchSuggestions onSelect={selectResult} />
       ) : (
-        <SearchResults query={search} isCatalogLoading={catalog.isLoading} onSelect={selectResult} />
+        <SearchResults query={search} catalog={catalog} onSelect={selectResult} />
       )}
     </Screen>
   );

@@ -70,6 +70,12 @@ it('finds towns offline and says what is searched', async () => {
   expect(screen.getByText(/the shops saved on your phone/)).toBeVisible();
 });
 
+it('says that shops may be missing when nothing is found offline', async () => {
+  await renderSearch('Kanal', { isOnline: false });
+
+  expect(await screen.findByText(/Some shops may be missing/)).toBeVisible();
+});
+
 it('returns to the suggestions when the text is cleared', async () => {
   const { user } = await renderSearch('Hamburg');
 
