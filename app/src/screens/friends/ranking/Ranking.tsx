@@ -9,29 +9,23 @@ import { Banner } from '../../../components/display/Banner';
 import { ScreenList } from '../../../components/layout/ScreenList';
 import { Section } from '../../../components/layout/Section';
 import { QueryStates } from '../../../components/states/QueryStates';
-import { Skeleton, SkeletonRows } from '../../../components/states/Skeleton';
 import { SPACING } from '../../../theme';
 import { InviteState } from '../InviteState';
 import { Podium } from './Podium';
 import { RankingRow } from './RankingRow';
+import { RankingSkeleton } from './RankingSkeleton';
 
 const PODIUM_SIZE = 3;
 
 export function Ranking({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const query = useRankingProfiles(user);
-  const skeleton = (
-    <>
-      <Skeleton height={240} radius="card" />
-      <SkeletonRows rowCount={3} />
-    </>
-  );
 
   return (
     <QueryStates
       query={query}
       layout="list"
-      skeleton={skeleton}
+      skeleton={<RankingSkeleton />}
       isEmpty={() => user.friendIds.length === 0}
       emptyState={<InviteState user={user} icon={Trophy} title={t('friends.ranking.emptyTitle')} />}
     >
