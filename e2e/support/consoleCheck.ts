@@ -12,6 +12,8 @@ const BROWSER_ONLY_MESSAGES = [
 const FAILED_REQUEST_MESSAGES = [
   /^Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|FAILED)/,
   /^Failed to load resource: the server responded .*\/europe-west3\/\w+$/,
+  // Firestore's connectivity probe after a failed request. The resolver rule in playwright.config.ts blocks it.
+  /^Failed to load resource: net::ERR_NAME_NOT_RESOLVED .*\/cleardot\.gif/,
   /@firebase\/firestore.*(transport errored|Could not reach)/s,
 ];
 
