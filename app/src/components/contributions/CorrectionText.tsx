@@ -80,5 +80,5 @@ function formatFacts(t: TFunction, facts: ShopFacts): string[] {
     facts.sauces.map((sauce) => t(`common.sauces.${sauce}`)).join(' · '),
     ...amenityLines,
   ].filter(Boolean);
-  return lines.length > 0 ? lines : [t('shop.info.unknown')];
+  return lines.length > 0 ? lines : [`${t('contributions.issues.facts')}: ${t('shop.info.unknown')}`];
 }
