@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@drehpunkt/domain';
 import { NOW } from '@drehpunkt/domain/test/fixtures';
-import { countReads } from '../../../bench/support/countReads';
 import { updateShop } from '../../src/services/shops/shopDocuments';
+import { countReads } from '../support/countReads';
 import { readCollection, readDocument, seedShop } from '../support/documents';
 import { createTestBackend } from '../support/testBackend';
 import { db } from '../support/testProject';

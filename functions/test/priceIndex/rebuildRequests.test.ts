@@ -1,8 +1,8 @@
 import { DAY_MS } from '@drehpunkt/domain';
 import { NOW } from '@drehpunkt/domain/test/fixtures';
 import { BulkWriter } from 'firebase-admin/firestore';
-import { countReads } from '../../../bench/support/countReads';
 import { createModerationBackend } from '../moderation/moderationFixtures';
+import { countReads } from '../support/countReads';
 import { readDocument, seedDocument } from '../support/documents';
 
 let backend;
