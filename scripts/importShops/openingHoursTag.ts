@@ -1,5 +1,5 @@
 // The opening_hours library computes in the time zone of the process, so every Date here is a wall-clock time.
-import { getBerlinMonth, LIMITS, WEEKDAYS, type OpeningInterval } from '@drehpunkt/domain';
+import { getBerlinMonth, isOvernight, LIMITS, WEEKDAYS, type OpeningInterval } from '@drehpunkt/domain';
 import OpeningHoursRules from 'opening_hours';
 
 const MIDNIGHT = '00:00';
@@ -75,13 +75,33 @@ function listDayIntervals(rules: OpeningHoursRules, clippedRules: OpeningHoursRu
   return intervals;
 }
 
+function startsDuringNight(interval: OpeningInterval, previous: OpeningInterval): boolean {
+  const isNextDay = interval.weekday === (previous.weekday + 1) % WEEKDAYS.length;
+  return isNextDay && isOvernight(previous) && interval.opens < previous.closes;
+}
+
+function isWithinNight(interval: OpeningInterval, previous: OpeningInterval): boolean {
+  return startsDuringNight(interval, previous) && !isOvernight(interval) && interval.closes <= previous.closes;
+}
+
+/** Keeps the open times. `openingIntervalsSchema` refuses overlaps, so an owner could not save such hours. */
+function removeOverlaps(sortedIntervals: OpeningInterval[]): OpeningInterval[] {
+  const intervals = sortedIntervals.filter(
+    (interval) => !sortedIntervals.some((other) => isWithinNight(interval, other)),
+  );
+  return intervals.map((interval) => {
+    const next = intervals.find((other) => startsDuringNight(other, interval));
+    return next ? { ...interval, closes: next.opens } : interval;
+  });
+}
+
 function parseIntervals(tag: string, sampleDays: Date[]): OpeningInterval[] {
   try {
     const rules = new OpeningHoursRules(tag, GERMANY);
     const normalizedTag = rules.prettifyValue();
     const clippedTag = clipAtMidnight(normalizedTag);
     const clippedRules = clippedTag === normalizedTag ? rules : new OpeningHoursRules(clippedTag, GERMANY);
-    return sampleDays.flatMap((day) => listDayIntervals(rules, clippedRules, day));
+    return removeOverlaps(sampleDays.flatMap((day) => listDayIntervals(rules, clippedRules, day)));
   } catch {
     // Partial hours would show the shop as closed on the remaining days.
     return [];
