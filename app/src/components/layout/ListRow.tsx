@@ -46,16 +46,21 @@ export function ListRow({
         <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <RowSubtitle text={subtitle} />
       </Column>
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} color="textMuted" /> : trailing}
     </Row>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+export function RowSubtitle({ text }: { text?: string }): ReactNode {
+  if (!text) return null;
+  return (
+    <AppText variant="caption" color="textMuted">
+      {text}
+    </AppText>
+  );
 }
 
 const styles = StyleSheet.create({

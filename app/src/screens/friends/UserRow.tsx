@@ -7,6 +7,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { Column } from '../../components/layout/Column';
+import { RowSubtitle } from '../../components/layout/ListRow';
 import { Row } from '../../components/layout/Row';
 import { formatHandle } from '../../i18n/textFormat';
 import { SIZES, SPACING } from '../../theme';
@@ -32,11 +33,7 @@ export function UserRow({ user, subtitle, button, menu, onPress }: UserRowProps)
           <AppText variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
             {formatHandle(user.handle)}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <RowSubtitle text={subtitle} />
         </Column>
         {button}
       </Row>
