@@ -90,8 +90,8 @@ captureDefaultVariant('discovery from the cache', async ({ page, t, ...app }) =>
   await app.closeSheet();
 
   await app.pressButtons('map.search');
-  await page.getByRole('searchbox').fill('kanal');
-  await page.getByText('Uferweg 12, Berlin').first().waitFor();
+  await page.getByRole('searchbox').fill('antep');
+  await page.getByRole('button', { name: 'Öz Antep' }).first().waitFor();
   await app.saveScreenshot('search-offline', 'search.offline');
 
   await app.pressButtons('common.actions.back');
