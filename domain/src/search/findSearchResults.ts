@@ -88,8 +88,8 @@ export function findSearchResults(blocks: readonly SearchBlock[], text: string, 
   const results = findLiteralResults(blocks, text, origin);
   if (results.length > 0) return [...new Set([...findMisspelledCities(blocks, text), ...results])];
 
-  for (const correctedText of listCorrections(blocks, text)) {
-    const correctedResults = findLiteralResults(blocks, correctedText, origin);
+  for (const correction of listCorrections(blocks, text)) {
+    const correctedResults = findLiteralResults(correction.blocks, correction.text, origin);
     if (correctedResults.length > 0) return correctedResults;
   }
   return [];

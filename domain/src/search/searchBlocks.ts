@@ -38,8 +38,7 @@ export function createSearchBlocks(allEntries: readonly SearchEntry[]): SearchBl
       compactTexts: entries.map((entry) => entry.compactText).join('\n'),
       spacedNames: entries.map((entry) => entry.spacedName).join('\n'),
       spacedTexts,
-      // The text of a shop includes that of its street and its postcode.
-      vocabulary: kind === 'street' || kind === 'postcode' ? '' : createVocabulary(spacedTexts),
+      vocabulary: createVocabulary(spacedTexts),
     };
   });
 }

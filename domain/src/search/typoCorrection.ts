@@ -11,6 +11,12 @@ const MIN_BLOCK_WEIGHT = 1000;
 const MAX_CORRECTION_COUNT = 3;
 const MIN_CITY_POPULATION = 100_000;
 
+interface Correction {
+  text: string;
+  /** The blocks that contain the corrected word, so that its search need not scan the others. */
+  blocks: SearchBlock[];
+}
+
 /** Returns the source of a pattern that matches `word` with at most one wrong, extra, missing or swapped letter. */
 function createTypoPattern(word: string): string {
   if (word.length === 1) return `\\S?${word}?`;
@@ -38,7 +44,7 @@ function listSimilarWords(blocks: readonly SearchBlock[], word: string): string[
 }
 
 /** Returns versions of `text`, most likely first, that correct one typo in its first word that no block contains. */
-export function listCorrections(blocks: readonly SearchBlock[], text: string): string[] {
+export function listCorrections(blocks: readonly SearchBlock[], text: string): Correction[] {
   const words = normalizeSearchText(text).split(' ');
   const unknownWord = words.find(
     (word) => CORRECTABLE_WORD_PATTERN.test(word) && !blocks.some(({ vocabulary }) => vocabulary.includes(word)),
@@ -47,7 +53,10 @@ export function listCorrections(blocks: readonly SearchBlock[], text: string): s
 
   return listSimilarWords(blocks, unknownWord)
     .slice(0, MAX_CORRECTION_COUNT)
-    .map((similarWord) => words.map((word) => (word === unknownWord ? similarWord : word)).join(' '));
+    .map((similarWord) => ({
+      text: words.map((word) => (word === unknownWord ? similarWord : word)).join(' '),
+      blocks: blocks.filter(({ vocabulary }) => vocabulary.includes(similarWord)),
+    }));
 }
 
 /**
