@@ -20,19 +20,17 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactNode {
   if (!error) return null;
 
   const isOffline = getErrorCode(error) === 'offline';
-  const action = onRetry && { label: t('common.actions.retry'), onPress: onRetry };
-  if (isOffline && action) {
-    return (
-      <Banner icon={WifiOff} title={t('common.offline.title')} message={t('common.offline.message')} action={action} />
-    );
-  }
+  const text =
+    isOffline && onRetry
+      ? { title: t('common.offline.title'), message: t('common.offline.message') }
+      : { message: translateError(t, error) };
 
   return (
     <Banner
+      {...text}
       tone="danger"
       icon={isOffline ? WifiOff : TriangleAlert}
-      message={translateError(t, error)}
-      action={action}
+      action={onRetry && { label: t('common.actions.retry'), onPress: onRetry }}
     />
   );
 }
