@@ -63,7 +63,7 @@ captureDefaultVariant('first friend', async ({ page, ...app }) => {
 
   await callFunctionAs(friend.id, 'sendFriendRequest', { handle: user.handle });
   const acceptRequest = () => app.pressButtons('friends.requests.accept');
-  await app.captureSubmission('friends-requests', 'acceptFriendRequest', acceptRequest);
+  await app.captureSubmission('friends-accept', 'acceptFriendRequest', acceptRequest);
 
   await acceptRequest();
   await app.waitForText('friends.requests.emptyTitle');
@@ -131,7 +131,7 @@ captureAllVariants('blocked users', async (app) => {
 captureDefaultVariant('unblocking a user', async (app) => {
   const unblockUser = () => app.pressButtons('friends.blocked.unblock');
   await app.launchApp({ userId: (await createBlockingUser()).id, route: { name: 'BlockedUsers' } });
-  await app.captureSubmission('friends-blocked', 'unblockUser', unblockUser);
+  await app.captureSubmission('friends-unblock', 'unblockUser', unblockUser);
 
   await unblockUser();
   await app.saveScreenshot('friends-blocked-empty', 'friends.blocked.emptyTitle');
