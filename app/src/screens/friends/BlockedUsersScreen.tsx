@@ -17,11 +17,11 @@ import { showErrorToast, showToast } from '../../components/overlays/toastStore'
 import { EmptyState } from '../../components/states/EmptyState';
 import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
-import { SkeletonRows } from '../../components/states/Skeleton';
 import { useFormatters } from '../../i18n/formatters';
 import { useCurrentUser } from '../../session/sessionStore';
 import { SPACING } from '../../theme';
 import { UserRow } from './UserRow';
+import { UserRowSkeletons } from './UserRowSkeletons';
 
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ function BlockedUserList({ userId }: { userId: string }): ReactNode {
   );
 
   return (
-    <QueryStates query={query} layout="list" skeleton={<SkeletonRows rowCount={3} />} emptyState={emptyState}>
+    <QueryStates query={query} layout="list" skeleton={<UserRowSkeletons />} emptyState={emptyState}>
       {(blockedUsers) => (
         <ScreenList
           separator="divider"

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
-import { Skeleton, TitleSkeleton } from '../../../components/states/Skeleton';
+import { Skeleton } from '../../../components/states/Skeleton';
+import { UserRowSkeletons } from '../UserRowSkeletons';
 
 const STEP_HEIGHTS = [90, 116, 64];
-const ROW_COUNT = 3;
 
 export function RankingSkeleton(): ReactNode {
   return (
@@ -19,12 +19,7 @@ export function RankingSkeleton(): ReactNode {
           </Column>
         ))}
       </Row>
-      {Array.from({ length: ROW_COUNT }, (_, index) => (
-        <Row key={index} gap="md">
-          <Skeleton width={40} height={40} radius="pill" />
-          <TitleSkeleton />
-        </Row>
-      ))}
+      <UserRowSkeletons />
     </Column>
   );
 }

@@ -8,9 +8,9 @@ import { AppText } from '../../../components/display/AppText';
 import { Column } from '../../../components/layout/Column';
 import { ScreenList } from '../../../components/layout/ScreenList';
 import { QueryStates } from '../../../components/states/QueryStates';
-import { SkeletonRows } from '../../../components/states/Skeleton';
 import { SPACING } from '../../../theme';
 import { InviteState } from '../InviteState';
+import { UserRowSkeletons } from '../UserRowSkeletons';
 import { IncomingRequestCard, OutgoingRequestRow } from './RequestItems';
 
 export function RequestList({ user }: { user: User }): ReactNode {
@@ -38,7 +38,7 @@ export function RequestList({ user }: { user: User }): ReactNode {
     <QueryStates
       query={query}
       layout="list"
-      skeleton={<SkeletonRows rowCount={3} />}
+      skeleton={<UserRowSkeletons />}
       emptyState={<InviteState user={user} icon={UserPlus} title={t('friends.requests.emptyTitle')} />}
     >
       {() => (

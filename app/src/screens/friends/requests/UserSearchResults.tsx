@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useFriendRequests, useRankingProfiles, useUserSearch } from '../../../api/friends';
 import { ScreenList } from '../../../components/layout/ScreenList';
 import { QueryStates } from '../../../components/states/QueryStates';
-import { SkeletonRows } from '../../../components/states/Skeleton';
 import { formatHandle } from '../../../i18n/textFormat';
 import { useStackNavigation } from '../../../routes';
 import { InviteState } from '../InviteState';
 import { UserRow } from '../UserRow';
+import { UserRowSkeletons } from '../UserRowSkeletons';
 import { RequestActionButton, SendRequestButton } from './RequestButtons';
 
 /** A result has no user id, so its relation to `user` is found by handle. */
@@ -52,7 +52,7 @@ export function UserSearchResults({ user, handlePrefix }: { user: User; handlePr
     />
   );
   return (
-    <QueryStates query={query} layout="list" skeleton={<SkeletonRows rowCount={3} />} emptyState={emptyState}>
+    <QueryStates query={query} layout="list" skeleton={<UserRowSkeletons />} emptyState={emptyState}>
       {(results) => (
         <ScreenList
           separator="divider"
