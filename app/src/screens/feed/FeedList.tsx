@@ -1,7 +1,7 @@
 import type { Visit, VisitList } from '@drehpunkt/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/display/AppText';
@@ -28,7 +28,9 @@ function renderVisit({ item }: { item: Visit }): ReactElement {
 
 export function FeedList({ feed, isLive, onEndReached, onRetry }: FeedListProps): ReactNode {
   const listRef = useRef<FlashListRef<Visit>>(null);
-  const { displayedVisits, newVisits, displayNewVisits } = useDisplayedVisits(feed.visits);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [isTouched, setIsTouched] = useState(false);
+  const { displayedVisits, newVisits, displayNewVisits } = useDisplayedVisits(feed.visits, isScrolled || isTouched);
   useScrollToTop(listRef);
 
   function scrollToNewVisits(): void {
@@ -46,6 +48,10 @@ export function FeedList({ feed, isLive, onEndReached, onRetry }: FeedListProps)
         getItemType={(visit) => (visit.photos.length > 0 ? 'photos' : 'text')}
         renderItem={renderVisit}
         onRefresh={isLive ? displayNewVisits : onRetry}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        onTouchStart={() => setIsTouched(true)}
+        onTouchEnd={() => setIsTouched(false)}
+        onTouchCancel={() => setIsTouched(false)}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
         ListFooterComponent={<FeedFooter hasMore={feed.hasMore} isLive={isLive} />}

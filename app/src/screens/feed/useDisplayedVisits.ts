@@ -8,10 +8,15 @@ interface DisplayedVisits {
   displayNewVisits: () => void;
 }
 
-/** Edits, removals and further pages apply at once. `visits` must keep its identity between changes. */
-export function useDisplayedVisits(visits: Visit[]): DisplayedVisits {
+/**
+ * Withholds the visits that arrive while `isLayoutLocked`. Edits, removals and further pages always apply at once.
+ * `visits` must keep its identity between changes.
+ */
+export function useDisplayedVisits(visits: Visit[], isLayoutLocked: boolean): DisplayedVisits {
   const [state, setState] = useState({ visits, displayedVisits: visits });
-  if (visits !== state.visits) setState({ visits, displayedVisits: omitInsertedVisits(visits, state.displayedVisits) });
+  if (visits !== state.visits) {
+    setState({ visits, displayedVisits: isLayoutLocked ? omitInsertedVisits(visits, state.displayedVisits) : visits });
+  }
 
   const displayedVisitSet = new Set(state.displayedVisits);
   return {

@@ -1,6 +1,6 @@
 import { AppError } from '@drehpunkt/domain';
 import { createVisitFixture, NOW } from '@drehpunkt/domain/test/fixtures';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { where } from 'firebase/firestore';
 import { advanceTimers } from '../../support/advanceTimers';
 import { pressButtons } from '../../support/userActions';
@@ -81,9 +81,21 @@ it('shows the first visit of an empty feed at once', async () => {
   expect(await screen.findByText('Second helping')).toBeVisible();
 });
 
-it('withholds a new visit until its button is pressed', async () => {
-  const { backend, user } = await renderFeed();
+it('shows a new visit at once while the list rests at the top', async () => {
+  const { backend } = await renderFeed();
   await screen.findByText(VISIT.comment);
+
+  await writeDocument(backend, 'visits/visit-2', NEW_VISIT);
+
+  expect(await screen.findByText('Second helping')).toBeVisible();
+});
+
+it.each([
+  ['scroll', { nativeEvent: { contentOffset: { x: 0, y: 40 } } }],
+  ['touchStart', {}],
+])('withholds a new visit after a %s event until its button is pressed', async (eventName, event) => {
+  const { backend, user } = await renderFeed();
+  fireEvent(await screen.findByText(VISIT.comment), eventName, event);
 
   await writeDocument(backend, 'visits/visit-2', NEW_VISIT);
   expect(screen.queryByText('Second helping')).toBeNull();
