@@ -1,3 +1,3 @@
 export * from './ThemeProvider';
 export * from './tokens';
-export type { TextVariant } from './typography';
+export { LATIN_TYPOGRAPHY, type TextVariant } from './typography';

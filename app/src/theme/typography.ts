@@ -78,3 +78,5 @@ export function createTypography(language: Language): Record<TextVariant, TextSt
     figureSmall: createFigureStyle(13, 19),
   };
 }
+
+export const LATIN_TYPOGRAPHY = createTypography('en');

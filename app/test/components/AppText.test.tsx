@@ -24,3 +24,13 @@ it('adds no direction mark to user text', () => {
 
   expect(screen.root).toHaveTextContent('Dürüm für 5 €');
 });
+
+it('sets Turkish letters in the Latin font in a Hindi layout', () => {
+  render(
+    <ThemeProvider colorScheme="light" language="hi">
+      <AppText>Paşa Döner</AppText>
+    </ThemeProvider>,
+  );
+
+  expect(screen.getByText('ş')).toHaveStyle({ fontFamily: 'PlusJakartaSans_400Regular' });
+});

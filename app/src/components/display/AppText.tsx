@@ -1,16 +1,39 @@
+import type { Language } from '@drehpunkt/domain';
 import { Children, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { useTheme, type ColorName, type TextVariant } from '../../theme';
+import { LATIN_TYPOGRAPHY, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 /** At 200% these variants would break single words on a 320 pt screen. */
 const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'figureDisplay', 'figureLarge'];
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
+const LATIN_EXTENDED_PATTERN = /([\u0100-\u017F]+)/;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+}
+
+/** Sets letters such as ş, ğ and İ in the Latin font. `split` puts each run of them at an odd index. */
+function applyLatinFont(text: string, variant: TextVariant): ReactNode[] {
+  const { fontFamily } = LATIN_TYPOGRAPHY[variant];
+  return text.split(LATIN_EXTENDED_PATTERN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} style={{ fontFamily }}>
+        {part}
+      </Text>
+    ),
+  );
+}
+
+function formatContent(text: string, variant: TextVariant, language: Language): ReactNode {
+  // `textTransform` uses the device's locale, which would capitalize a Turkish `i` wrongly.
+  const casedText = variant === 'overline' ? text.toLocaleUpperCase(language) : text;
+  // The Devanagari font lacks the Turkish letters of many shop names, and misplaces the marks when it composes them.
+  return language === 'hi' ? applyLatinFont(casedText, variant) : casedText;
 }
 
 export function AppText({
@@ -22,9 +45,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { typography, colors, language, isRtl } = useTheme();
-  // `textTransform` uses the device's locale, which would capitalize a Turkish `i` wrongly.
-  const content =
-    variant === 'overline' && typeof children === 'string' ? children.toLocaleUpperCase(language) : children;
+  const content = typeof children === 'string' ? formatContent(children, variant, language) : children;
   const textStyle = [styles.text, typography[variant], { color: colors[color] }, isCentered && styles.centered, style];
   // Android ignores `writingDirection` and takes the direction from the first letter, which can be that of a Latin name.
   const needsDirectionMark =
