@@ -35,3 +35,12 @@ captureDefaultVariant('sign-in requests', async (app) => {
   await app.fillField('auth.account.displayName', 'Deniz');
   await app.captureSubmission('auth-account', 'createAccount', () => app.pressButtons('auth.account.submit'));
 });
+
+captureDefaultVariant('resending the code', async ({ page, ...app }) => {
+  await page.clock.install();
+  await app.launchApp({ route: { name: 'SignInCode', params: { email: createEmailAddress() } } });
+  await page.clock.fastForward('01:00');
+  await app.saveScreenshot('auth-resend', 'auth.code.resend');
+
+  await app.captureSubmission('auth-resend', 'requestSignInCode', () => app.pressButtons('auth.code.resend'));
+});

@@ -32,3 +32,11 @@ captureDefaultVariant('refused visit edits', async (app) => {
   await app.fillField('visit.form.price', '7,50');
   await app.captureSubmission('visit-edit', 'updateVisit', () => app.pressButtons('visit.form.submit'));
 });
+
+captureDefaultVariant('deleting a visit', async (app) => {
+  const [{ id: userId }, shop] = await Promise.all([createTestUser(), createOutlyingShop()]);
+  const visitId = await logVisitAs(userId, shop.id);
+  await app.launchApp({ userId, route: { name: 'EditVisit', params: { visitId } } });
+
+  await app.captureSubmission('visit-delete', 'deleteVisit', () => app.pressAndConfirmDeletion('visit.edit.delete'));
+});

@@ -96,7 +96,8 @@ captureDefaultVariant('first visits in the feed', async ({ page, t, ...app }) =>
   for (const stars of [3, 4, 5, 4]) {
     await logVisitAs(friend.id, shop.id, { stars, comment: 'Gute Kräutersoße, kurze Schlange.' });
   }
-  await page.getByText('Gute Kräutersoße').nth(3).scrollIntoViewIfNeeded();
+  await page.getByText('Gute Kräutersoße').nth(3).waitFor();
+  await page.getByText(t('feed.end')).scrollIntoViewIfNeeded();
   await app.saveScreenshot('friends-feed-end', 'feed.end');
 
   await logVisitAs(friend.id, shop.id);

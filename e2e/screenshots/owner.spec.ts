@@ -31,6 +31,7 @@ captureDefaultVariant('owner forms for the listing', async ({ page, t, ...app })
   await app.pressButtons('owner.dashboard.switchShop');
   await app.saveScreenshot('owner-switcher', 'owner.dashboard.switchShop');
   await app.closeSheet();
+  await app.captureSubmission('owner-renewal', 'confirmVerifiedPrices', () => app.pressButtons('owner.menu.confirm'));
 
   await app.pressButtons('owner.menu.title', 'common.shop.verified');
   await app.saveScreenshot('owner-price-form', 'owner.menu.savePrice');
@@ -74,6 +75,8 @@ captureDefaultVariant('owner forms for posts and replies', async (app) => {
   await app.pressButtons('common.actions.delete');
   await app.saveScreenshot('owner-news-delete', 'owner.deleteMessage');
   await app.closeSheet();
+  const deletePost = () => app.pressAndConfirmDeletion('common.actions.delete');
+  await app.captureSubmission('owner-news-delete', 'deleteNewsPost', deletePost);
 
   await app.pressButtons('common.actions.back', 'owner.reviews.title', 'owner.reviews.reply');
   await app.saveScreenshot('owner-reply-form', 'owner.publish');

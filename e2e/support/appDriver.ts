@@ -39,6 +39,11 @@ export function createAppDriver(page: Page, t: TFunction) {
       await pressButtons('photos.library');
       await (await fileChooser).setFiles(files);
     },
+    async pressAndConfirmDeletion(key: string) {
+      await pressButtons(key);
+      await page.getByRole('dialog').waitFor();
+      await pressButtons('common.actions.delete');
+    },
     closeScreen() {
       const name = new RegExp(`^(${t('common.actions.back')}|${t('common.actions.close')})$`);
       return page.getByRole('button', { name }).click();

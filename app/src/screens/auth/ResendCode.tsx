@@ -34,7 +34,9 @@ export function ResendCode({ email, onSent }: { email: string; onSent: () => voi
     onSent();
   }
 
-  if (codeRequest.isPending) return <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} />;
+  if (codeRequest.isPending) {
+    return <ActivityIndicator aria-busy aria-label={t('common.loading')} color={colors.accentText} />;
+  }
   if (remainingSeconds > 0) {
     return (
       <AppText variant="caption" color="textMuted">
