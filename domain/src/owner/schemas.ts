@@ -25,7 +25,7 @@ export const addMenuItemSchema = ownedShopSchema.shape({
   /** Blank selects the standard item of `category` and `meat`. */
   name: optionalNameSchema.when('category', { is: 'other', then: (schema) => schema.required('required') }),
   category: string().required('required').oneOf(CATEGORIES),
-  meat: string().required('required').oneOf(MEATS),
+  meat: string().required('choice-required').oneOf(MEATS),
   priceCents: priceCentsSchema.required('required'),
 });
 export type AddMenuItemRequest = InferType<typeof addMenuItemSchema>;

@@ -30,7 +30,7 @@ import { usePriceReport } from './usePriceReport';
 
 const formSchema = object({
   category: string().required('required').oneOf(STANDARD_CATEGORIES),
-  meat: string().required('required').oneOf(MEATS),
+  meat: string().required('choice-required').oneOf(MEATS),
   price: priceTextSchema.required('required'),
 });
 type FormValues = InferType<typeof formSchema>;
