@@ -6,15 +6,16 @@ import { useProfile } from '../../api/profiles';
 import { AchievementGrid } from '../../components/achievements/AchievementGrid';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
+import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
-import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { TopShopList } from '../../components/profile/TopShopList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { GuestScreen } from '../../components/states/GuestScreen';
 import { QueryStates } from '../../components/states/QueryStates';
+import { ListCardSkeleton, Skeleton, TitleSkeleton } from '../../components/states/Skeleton';
 import type { StackScreenProps } from '../../routes';
 import { useCurrentUser } from '../../session/sessionStore';
 import { StatsComparison } from './StatsComparison';
@@ -51,7 +52,7 @@ function FriendProfile({ userId, friendId }: { userId: string; friendId: string 
       header={<StackHeader>{query.data && <FriendMenu profile={query.data} />}</StackHeader>}
       onRefresh={query.refetch}
     >
-      <QueryStates query={query} skeleton={<ProfileSkeleton />} emptyState={null}>
+      <QueryStates query={query} skeleton={<FriendProfileSkeleton />} emptyState={null}>
         {(profile) => (
           <>
             <ProfileHeader user={profile} stateCount={profile.states.length} />
@@ -100,5 +101,19 @@ function EarnedAchievements({ profile }: { profile: Profile }): ReactNode {
         <AppText color="textSecondary">{t('friends.profile.noAchievements')}</AppText>
       )}
     </Section>
+  );
+}
+
+function FriendProfileSkeleton(): ReactNode {
+  return (
+    <>
+      <Row gap="md">
+        <Skeleton width={60} height={60} radius="pill" />
+        <TitleSkeleton />
+      </Row>
+      <Skeleton height={360} radius="card" />
+      <Skeleton width="40%" height={24} />
+      <ListCardSkeleton rowCount={3} hasIcons />
+    </>
   );
 }

@@ -13,7 +13,6 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { ProfileHeader } from '../../components/profile/ProfileHeader';
-import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { ProfileTotals } from '../../components/profile/ProfileTotals';
 import { TopShopList } from '../../components/profile/TopShopList';
 import { WeeklyVisitsCard } from '../../components/profile/WeeklyVisitsCard';
@@ -28,6 +27,7 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { ModerationNotices } from './ModerationNotices';
 import { NoVisitsState } from './NoVisitsState';
 import { ActivityLinks, RoleLinks } from './ProfileLinks';
+import { ProfileSkeleton } from './ProfileSkeleton';
 import { QueuedVisits, RecentVisits } from './RecentVisits';
 
 export function ProfileScreen(): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Card } from '../layout/Card';
-import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
-import { Skeleton, SkeletonRows } from '../states/Skeleton';
+import { Card } from '../../components/layout/Card';
+import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
+import { Skeleton, SkeletonRows } from '../../components/states/Skeleton';
 
 const TOTAL_COUNT = 3;
 const BAR_HEIGHTS = [40, 72, 56, 104, 72, 40, 88, 120, 56, 72, 104, 88];
