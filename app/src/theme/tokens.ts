@@ -20,3 +20,6 @@ export const SIZES = {
   touchTarget: 44,
 } as const;
 export const DURATIONS_MS = { press: 120, panel: 200, screen: 320 } as const;
+
+/** Limits on the system's text size. Beyond its limit, text of each kind would break within a word. */
+export const MAX_FONT_SCALES = { body: 2, heading: 1.6, title: 1.3, narrowCell: 1.3 } as const;

@@ -1,10 +1,15 @@
 import type { Language } from '@drehpunkt/domain';
 import { Children, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { LATIN_TYPOGRAPHY, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { LATIN_TYPOGRAPHY, MAX_FONT_SCALES, useTheme, type ColorName, type TextVariant } from '../../theme';
 
-/** At 200% these variants would break single words on a 320 pt screen. */
-const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'figureDisplay', 'figureLarge'];
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: MAX_FONT_SCALES.title,
+  title: MAX_FONT_SCALES.title,
+  figureDisplay: MAX_FONT_SCALES.title,
+  figureLarge: MAX_FONT_SCALES.title,
+  heading: MAX_FONT_SCALES.heading,
+};
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
 const LATIN_EXTENDED_PATTERN = /([\u0100-\u017F]+)/;
@@ -53,7 +58,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALES.body}
       // Unlike View, Text does not implement `aria-live`.
       accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}

@@ -39,7 +39,7 @@ export function Banner({
   return (
     <Row gap="md" aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} color={foreground} />
-      <Column isFlexible>
+      <Column align="flex-start" isFlexible>
         {title ? <TitleText variant="label">{title}</TitleText> : null}
         <AppText variant="caption" color={tone === 'danger' ? 'danger' : 'textSecondary'}>
           {message}
@@ -53,6 +53,6 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.field, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  stackedAction: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  stackedAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   action: { maxWidth: '40%', marginVertical: -SPACING.md },
 });

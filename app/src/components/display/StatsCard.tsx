@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { createStylesHook, SPACING } from '../../theme';
+import { createStylesHook, MAX_FONT_SCALES, SPACING } from '../../theme';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
 import { AppText } from './AppText';
@@ -13,7 +13,7 @@ export function StatsCard({ stats }: { stats: { label: string; value: string }[]
           <AppText variant="figureLarge" isCentered numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
             {value}
           </AppText>
-          <AppText variant="caption" color="textMuted" isCentered>
+          <AppText variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={MAX_FONT_SCALES.narrowCell}>
             {label}
           </AppText>
         </Column>

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../services/appServices';
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
+import { MAX_FONT_SCALES } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
@@ -39,7 +40,12 @@ export function DateTimeField({
         style={[styles.box, Boolean(error) && styles.invalid]}
       >
         <Icon icon={pickerProps.mode === 'date' ? Calendar : Clock} size={18} color="textSecondary" />
-        <AppText variant={pickerProps.mode === 'time' ? 'figure' : 'body'}>{formattedValue}</AppText>
+        <AppText
+          variant={pickerProps.mode === 'time' ? 'figure' : 'body'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.narrowCell}
+        >
+          {formattedValue}
+        </AppText>
       </Touchable>
       {isPickerOpen && (
         <DateTimePicker

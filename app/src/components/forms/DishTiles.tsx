@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../services/appServices';
-import { createStylesHook, RADII, SPACING } from '../../theme';
+import { createStylesHook, MAX_FONT_SCALES, RADII, SPACING } from '../../theme';
 import { DishArtwork, TINT_BY_CATEGORY } from '../artwork/DishArtwork';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
@@ -58,7 +58,12 @@ function DishTile({ category, isSelected, onPress }: DishTileProps): ReactNode {
           <DishArtwork category={category} size={50} />
         </View>
       </View>
-      <AppText variant="captionStrong" color={isSelected ? 'textPrimary' : 'textMuted'} isCentered>
+      <AppText
+        variant="captionStrong"
+        color={isSelected ? 'textPrimary' : 'textMuted'}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALES.narrowCell}
+      >
         {t(`common.categories.${category}`)}
       </AppText>
     </Touchable>

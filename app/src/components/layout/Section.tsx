@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../display/AppText';
 import { Column } from './Column';
-import { Row } from './Row';
+import { SplitRow } from './SplitRow';
 
 interface SectionProps {
   title: string;
@@ -14,12 +14,12 @@ interface SectionProps {
 export function Section({ title, variant = 'heading', trailing, children }: SectionProps): ReactNode {
   return (
     <Column gap="sm">
-      <Row gap="md" justify="space-between">
+      <SplitRow>
         <AppText role="heading" variant={variant} color={variant === 'overline' ? 'textMuted' : 'textPrimary'}>
           {title}
         </AppText>
         {trailing}
-      </Row>
+      </SplitRow>
       {children}
     </Column>
   );

@@ -12,6 +12,7 @@ import { Icon } from '../display/Icon';
 import { Tag } from '../display/Tag';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { SplitRow } from '../layout/SplitRow';
 import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { OpenStatusText } from './OpenStatusText';
 import { VerifiedTag } from './VerifiedTag';
@@ -25,43 +26,85 @@ interface ShopRowProps {
 
 /** A shop in a list or card. The caller supplies the surface and the press handler. */
 export function ShopRow({ shop, distanceMeters = null, priceTag }: ShopRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatCount, formatDistance, formatPrice, formatRating } = useFormatters();
   const isNarrow = useIsNarrowWindow();
-  const isRated = shop.ratingCount > 0;
+  const thumbnail = (
+    <Thumbnail category={getArtworkCategory(shop.id)} photoId={shop.coverPhotoId} size={isNarrow ? 48 : 68} />
+  );
+  const name = (
+    <AppText variant="bodyStrong" numberOfLines={2}>
+      {shop.name}
+    </AppText>
+  );
+  const tag = priceTag ?? (shop.isPriceVerified && <VerifiedTag />);
+
+  // A price column would leave the other lines too little room.
+  if (isNarrow) {
+    return (
+      <Row gap="md">
+        {thumbnail}
+        <Column isFlexible>
+          <SplitRow>
+            {name}
+            {shop.priceCents !== null && <ShopPrice priceCents={shop.priceCents} />}
+          </SplitRow>
+          <ShopRating shop={shop} distanceMeters={distanceMeters} />
+          <SplitRow>
+            <ShopStatus shop={shop} />
+            {tag}
+          </SplitRow>
+        </Column>
+      </Row>
+    );
+  }
 
   return (
     <Row gap="md">
-      <Thumbnail category={getArtworkCategory(shop.id)} photoId={shop.coverPhotoId} size={isNarrow ? 48 : 68} />
+      {thumbnail}
       <Column isFlexible align="flex-start">
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {shop.name}
-        </AppText>
-        <Row gap="xs" style={styles.ratingLine}>
-          {isRated && <Icon icon={Star} size={14} color="accent" isFilled />}
-          <AppText variant="caption" color="textMuted">
-            {isRated && <AppText variant="captionStrong">{formatRating(shop.ratingAvg)} </AppText>}
-            {isRated ? `(${formatCount(shop.ratingCount)})` : t('common.shop.unrated')}
-            {distanceMeters !== null && ` · ${formatDistance(distanceMeters)}`}
-          </AppText>
-        </Row>
-        {shop.isPending ? (
-          <Tag tone="accent" icon={Hourglass} label={t('common.shop.pending')} />
-        ) : (
-          <OpenStatusText hours={shop.hours} />
-        )}
+        {name}
+        <ShopRating shop={shop} distanceMeters={distanceMeters} />
+        <ShopStatus shop={shop} />
       </Column>
       <Column gap="xs" align="flex-end" style={styles.priceColumn}>
-        {shop.priceCents === null ? (
-          <AppText variant="figure" color="textMuted" aria-label={t('common.shop.noPrice')}>
-            –
-          </AppText>
-        ) : (
-          <AppText variant="figure">{formatPrice(shop.priceCents)}</AppText>
-        )}
-        {priceTag ?? (shop.isPriceVerified && <VerifiedTag />)}
+        <ShopPrice priceCents={shop.priceCents} />
+        {tag}
       </Column>
     </Row>
+  );
+}
+
+function ShopRating({ shop, distanceMeters }: { shop: ShopSummary; distanceMeters: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const { formatCount, formatDistance, formatRating } = useFormatters();
+  const isRated = shop.ratingCount > 0;
+
+  return (
+    <Row gap="xs" style={styles.ratingLine}>
+      {isRated && <Icon icon={Star} size={14} color="accent" isFilled />}
+      <AppText variant="caption" color="textMuted">
+        {isRated && <AppText variant="captionStrong">{formatRating(shop.ratingAvg)} </AppText>}
+        {isRated ? `(${formatCount(shop.ratingCount)})` : t('common.shop.unrated')}
+        {distanceMeters !== null && ` · ${formatDistance(distanceMeters)}`}
+      </AppText>
+    </Row>
+  );
+}
+
+function ShopStatus({ shop }: { shop: ShopSummary }): ReactNode {
+  const { t } = useTranslation();
+  if (shop.isPending) return <Tag tone="accent" icon={Hourglass} label={t('common.shop.pending')} />;
+  return <OpenStatusText hours={shop.hours} />;
+}
+
+function ShopPrice({ priceCents }: { priceCents: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  if (priceCents !== null) return <AppText variant="figure">{formatPrice(priceCents)}</AppText>;
+
+  return (
+    <AppText variant="figure" color="textMuted" aria-label={t('common.shop.noPrice')}>
+      –
+    </AppText>
   );
 }
 

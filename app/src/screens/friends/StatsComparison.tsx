@@ -8,7 +8,7 @@ import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { useFormatters } from '../../i18n/formatters';
-import { createStylesHook, RADII, SPACING } from '../../theme';
+import { createStylesHook, MAX_FONT_SCALES, RADII, SPACING } from '../../theme';
 
 interface Stat {
   label: string;
@@ -84,15 +84,19 @@ function StatRow({ stat, friendProfile, ownProfile }: StatsComparisonProps & { s
     >
       <Row gap="sm">
         <Column align="flex-start" style={styles.value}>
-          <AppText variant="figure">{friendText}</AppText>
+          <AppText variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALES.narrowCell}>
+            {friendText}
+          </AppText>
         </Column>
         <Column isFlexible>
-          <AppText variant="caption" color="textMuted" isCentered>
+          <AppText variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={MAX_FONT_SCALES.narrowCell}>
             {stat.label}
           </AppText>
         </Column>
         <Column align="flex-end" style={styles.value}>
-          <AppText variant="figure">{ownText}</AppText>
+          <AppText variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALES.narrowCell}>
+            {ownText}
+          </AppText>
         </Column>
       </Row>
       <Row gap="xs">

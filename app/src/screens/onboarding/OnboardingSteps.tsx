@@ -3,17 +3,16 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { LanguageChips } from '../../components/controls/LanguageChips';
 import { AppText } from '../../components/display/AppText';
 import { HighlightedText } from '../../components/display/HighlightedText';
 import { Column } from '../../components/layout/Column';
 import { ListRow } from '../../components/layout/ListRow';
+import { useIsNarrowWindow } from '../../components/layout/useIsNarrowWindow';
 import { useSettingsStore } from '../../session/settingsStore';
 
 function Headline({ text, highlight }: { text: string; highlight: string }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale < 360 ? 'title' : 'display';
+  const variant = useIsNarrowWindow() ? 'title' : 'display';
 
   return (
     <Column accessible role="heading" align="flex-start">

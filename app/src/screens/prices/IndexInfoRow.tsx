@@ -11,7 +11,7 @@ import { TextButton } from '../../components/controls/TextButton';
 import { AppText } from '../../components/display/AppText';
 import { Column } from '../../components/layout/Column';
 import { ListRow } from '../../components/layout/ListRow';
-import { Row } from '../../components/layout/Row';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useFormatters } from '../../i18n/formatters';
 
@@ -33,14 +33,12 @@ export function IndexInfoRow({ updatedAtMs }: { updatedAtMs: number | null }): R
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
-    <Row gap="md">
-      <Column isFlexible>
-        {updatedAtMs !== null && (
-          <AppText variant="caption" color="textMuted">
-            {t('common.dataAge', { age: formatAge(updatedAtMs, now) })}
-          </AppText>
-        )}
-      </Column>
+    <SplitRow>
+      {updatedAtMs !== null && (
+        <AppText variant="caption" color="textMuted">
+          {t('common.dataAge', { age: formatAge(updatedAtMs, now) })}
+        </AppText>
+      )}
       <TextButton label={t('prices.method.title')} onPress={() => setIsSheetOpen(true)} />
       <Sheet
         isOpen={isSheetOpen}
@@ -59,6 +57,6 @@ export function IndexInfoRow({ updatedAtMs }: { updatedAtMs: number | null }): R
           ))}
         </Column>
       </Sheet>
-    </Row>
+    </SplitRow>
   );
 }

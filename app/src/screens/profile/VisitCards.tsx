@@ -12,6 +12,7 @@ import { Stars } from '../../components/display/Stars';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { SplitRow } from '../../components/layout/SplitRow';
 import { LocalPhotoFill } from '../../components/photos/LocalPhotoFill';
 import { QueuedVisitStatus } from '../../components/visits/QueuedVisitStatus';
 import { useFormatters } from '../../i18n/formatters';
@@ -63,14 +64,12 @@ function VisitSummary({ visit, photo }: VisitSummaryProps): ReactNode {
           {photo}
         </View>
         <Column gap="xs" isFlexible>
-          <Row gap="sm" align="flex-start">
-            <Column isFlexible>
-              <AppText variant="bodyStrong" numberOfLines={2}>
-                {visit.shopName}
-              </AppText>
-            </Column>
+          <SplitRow>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {visit.shopName}
+            </AppText>
             {priceCents !== null && <AppText variant="figure">{formatPrice(priceCents)}</AppText>}
-          </Row>
+          </SplitRow>
           <Stars stars={visit.stars} />
           <AppText variant="caption" color="textMuted">
             {`${formatDate(visitedAtMs, 'day')} · ${formatTime(visitedAtMs)}`}

@@ -17,7 +17,7 @@ export function IncomingRequestCard({ request }: { request: FriendRequest }): Re
   return (
     <Card style={styles.card}>
       <UserRow user={request.requester} subtitle={age} menu={menu} />
-      <Row gap="sm" align="stretch" style={styles.buttons}>
+      <Row gap="sm" align="stretch" isWrapping style={styles.buttons}>
         <RequestActionButton action="decline" request={request} style={styles.button} />
         <RequestActionButton action="accept" request={request} style={styles.button} />
       </Row>
@@ -39,5 +39,5 @@ export function OutgoingRequestRow({ request }: { request: FriendRequest }): Rea
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
   buttons: { paddingBottom: SPACING.md },
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });
