@@ -34,7 +34,7 @@ export interface Settlement {
 
 export type WorldTopology = Topology<{ countries: GeometryCollection<{ name: string }> }>;
 
-export interface GeoSources {
+interface GeoSources {
   municipalities: Area[];
   states: Area[];
   settlements: Settlement[];

@@ -11,7 +11,7 @@ import type { ProgressReporter } from './progress';
 const SHOPS_PER_TRANSACTION = 100;
 
 type Outcome = 'created' | 'updated' | 'unchanged' | 'duplicate';
-export type OutcomeCounts = Record<Outcome, number>;
+type OutcomeCounts = Record<Outcome, number>;
 
 function writeShop(db: Firestore, transaction: Transaction, { shop, hours }: ShopWithHours): void {
   transaction.set(getShopCollection(db).doc(shop.id), shop);

@@ -15,7 +15,7 @@ const CARD_TYPES = [
   'mastercard', 'american_express', 'contactless',
 ];
 
-export type TagFields = Amenities & Pick<Shop, 'street' | 'postcode' | 'meats'>;
+type TagFields = Amenities & Pick<Shop, 'street' | 'postcode' | 'meats'>;
 
 /** A tag can hold several values, separated by semicolons. */
 function hasValue(tag: string | undefined, ...expectedValues: string[]): boolean {

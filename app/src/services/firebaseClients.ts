@@ -4,7 +4,7 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
-export interface FirebaseSettings {
+interface FirebaseSettings {
   projectId: string;
   apiKey: string;
   appId: string;

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSettingsStore } from './settingsStore';
 
-export type Session = { status: 'guest' } | { status: 'signedIn'; user: User };
+type Session = { status: 'guest' } | { status: 'signedIn'; user: User };
 
 /** Persisted, so that an offline launch renders signed in without waiting for Firebase Authentication. */
 export const useSessionStore = create<{ session: Session }>()(

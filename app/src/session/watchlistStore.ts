@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useCurrentUser } from './sessionStore';
 
-export interface Watchlist {
+interface Watchlist {
   userId: string;
   /** Newest first. */
   items: WatchItem[];

@@ -33,7 +33,7 @@ export interface QueuedVisit extends VisitDraft {
 }
 
 /** `pending` is retried with backoff, `deferred` waits for the next day, and `refused` waits for the user. */
-export type SyncStatus = 'pending' | 'deferred' | 'refused';
+type SyncStatus = 'pending' | 'deferred' | 'refused';
 
 export function getSyncStatus(errorCode: ErrorCode | null | undefined): SyncStatus {
   if (!errorCode || TRANSIENT_ERROR_CODES.includes(errorCode)) return 'pending';

@@ -7,7 +7,7 @@ const SAUCE_PROBABILITIES: Record<Sauce, number> = {
   garlic: 0.95, herb: 0.8, hot: 0.9, yogurt: 0.45, cocktail: 0.3, sesame: 0.15, curry: 0.12, mango: 0.08,
 };
 
-export interface ShopAttributes extends Amenities {
+interface ShopAttributes extends Amenities {
   meats: Meat[];
   sauces: Sauce[];
 }

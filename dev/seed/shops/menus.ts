@@ -29,7 +29,7 @@ export interface PriceObservation {
   ageDays: number;
 }
 
-export interface Pricing {
+interface Pricing {
   /** Today's döner price; the other categories follow from it. */
   donerPriceCents: number;
   /** The shop changes its prices by multiples of this amount. */

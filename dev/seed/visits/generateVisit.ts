@@ -7,7 +7,7 @@ import type { ScheduledVisit } from './visitSchedule';
 const PROBABILITIES = { donerOnly: 0.4, price: 0.8, comment: 0.7 };
 const STAR_SPREAD = 1.4;
 
-export interface ReviewedShop {
+interface ReviewedShop {
   menuItems: MenuItem[];
   priceReports: PriceReport[];
   meanStars: number;

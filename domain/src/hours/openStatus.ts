@@ -5,7 +5,7 @@ const LOOKAHEAD_DAYS = 7;
 const CLOSING_SOON_MINUTES = 30;
 
 /** `closesAt` and `opensAt` are `null` when the state does not change within a week. */
-export type OpenStatus =
+type OpenStatus =
   | { kind: 'unknown' }
   | { kind: 'open'; closesAt: Date | null }
   | { kind: 'closingSoon'; closesAt: Date; remainingMinutes: number }

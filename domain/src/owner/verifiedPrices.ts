@@ -4,7 +4,7 @@ import type { MenuItem } from '../shops';
 
 const WARNING_DAYS = 14;
 
-export interface ExpiringPrices {
+interface ExpiringPrices {
   priceCount: number;
   /** Until the first of them expires; at least 1. */
   remainingDayCount: number;

@@ -15,7 +15,7 @@ import { isPriceAlertDue } from './priceChecks';
 type CurrentShopPrices = Omit<ShopPrices, 'monthlyPrices'>;
 type PriceChange = ShopPrices['priceChange'];
 
-export interface DerivedPrices {
+interface DerivedPrices {
   shopPrices: ShopPrices;
   /** By menu item id, for every item that has a report. */
   itemPrices: Record<string, CurrentPrice | null>;

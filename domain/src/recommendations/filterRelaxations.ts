@@ -9,7 +9,7 @@ interface RelaxedFilter {
   filter: ShopFilter;
 }
 
-export interface FilterRelaxation extends RelaxedFilter {
+interface FilterRelaxation extends RelaxedFilter {
   shopCount: number;
 }
 

@@ -65,7 +65,7 @@ export interface Shop extends Coordinates, Municipality, Amenities, ShopPrices, 
   createdBy: string | null;
 }
 
-export type ShopFields = Pick<Shop, 'id' | 'name'> & Coordinates & Municipality & Partial<Shop>;
+type ShopFields = Pick<Shop, 'id' | 'name'> & Coordinates & Municipality & Partial<Shop>;
 
 /** Returns an active shop in which everything missing from `fields` is unknown or empty. */
 export function createShop(fields: ShopFields): Shop {

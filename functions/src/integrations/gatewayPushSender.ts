@@ -19,7 +19,7 @@ type Failure = InferType<typeof failureSchema>;
 /** `logs` lists failed tokens, provided that Gorush runs with `core.sync: true` and `log.hide_token: false`. */
 const responseSchema = object({ logs: array(failureSchema).nullable().defined() });
 
-export interface PushGatewaySettings {
+interface PushGatewaySettings {
   /** The full endpoint, such as `https://push.example/api/push`. */
   url: string;
   accessToken: string;

@@ -8,7 +8,7 @@ export interface MailSender {
   sendMail(message: MailMessage): Promise<void>;
 }
 
-export interface SmtpSettings {
+interface SmtpSettings {
   /** `smtps://host:port` for TLS from the first byte. */
   url: string;
   from: string;

@@ -22,7 +22,7 @@ interface RateLimitCounter {
   expiresAt: Timestamp;
 }
 
-export interface Quota {
+interface Quota {
   /** Writes the incremented counter, so it must follow the transaction's last read. */
   incrementCounter(): void;
 }

@@ -3,7 +3,7 @@ import type { DocumentReference, Firestore, Query, Timestamp } from 'firebase-ad
 import { getCollection, type Collection } from '../../integrations/firestore';
 
 /** The document `emailAccounts/{hashEmail(email)}`. Firebase Authentication never receives the address. */
-export interface EmailAccount {
+interface EmailAccount {
   email: string;
   userId: string;
   /** TTL field, present until `createAccount` runs, so that an abandoned sign-up leaves no address behind. */
@@ -21,7 +21,7 @@ export interface SignInCode {
 }
 
 /** Reserves a handle. */
-export interface HandleReservation {
+interface HandleReservation {
   handle: string;
   userId: string;
 }

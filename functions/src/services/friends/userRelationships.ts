@@ -13,7 +13,7 @@ interface ExportedFriendship extends Pick<Friendship, 'status' | 'createdAtMs'> 
   direction: 'outgoing' | 'incoming';
 }
 
-export interface UserRelationships {
+interface UserRelationships {
   friendships: ExportedFriendship[];
   blockedUsers: BlockedUser[];
 }

@@ -4,7 +4,7 @@ const THUMBNAIL_EDGE_PIXELS = 480;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
 
-export interface EncodedPhoto extends ImageDimensions {
+interface EncodedPhoto extends ImageDimensions {
   bytesBySize: Record<PhotoSize, Uint8Array>;
 }
 

@@ -17,7 +17,7 @@ interface AttachmentRequest {
   isHidden?: boolean;
 }
 
-export interface PhotoAttachment {
+interface PhotoAttachment {
   /** In the order of `photoIds`. */
   photos: PhotoReference[];
   /** Writes the photo documents, so it must follow the transaction's last read. */

@@ -33,7 +33,7 @@ interface Point {
   y: number;
 }
 
-export interface StateShape {
+interface StateShape {
   state: StateCode;
   /** Outer rings and holes alike, in SVG units. */
   rings: Point[][];
