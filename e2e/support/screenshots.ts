@@ -95,6 +95,8 @@ function createScenario(page: Page, { name: variantName, language, colorScheme }
       await submitForm();
       await saveScreenshot(`${name}-offline`, 'errors.offline');
       await page.context().setOffline(false);
+      // Reconnecting restarts the snapshot listeners, which must be running before the scenario's next write.
+      await waitUntilIdle(page);
     },
   };
 }
